@@ -1,0 +1,40 @@
+import { z } from 'zod'
+
+import { JURISDICTION_IDS } from './jurisdictions'
+
+// Ids and versions become file names, so they exclude separators, dots and non-ASCII characters.
+const fileNamePartSchema = z.string().regex(/^[a-z0-9][a-z0-9-]{0,63}$/)
+
+const counterSchema = z.int().positive()
+
+export const publishedDocumentSchema = z.object({
+  id: fileNamePartSchema,
+  jurisdictionId: z.enum(JURISDICTION_IDS),
+  kind: z.enum(['regulations', 'records']),
+  title: z.string().min(1),
+  /** A summary is typeset by Tailspot; an agency document is the agency's own PDF. */
+  origin: z.enum(['summary', 'agency']),
+  /** The agency's page for this document. */
+  sourceUrl: z.string(),
+  /** Relative to the manifest's URL. */
+  remoteUrl: z.string().min(1),
+  version: fileNamePartSchema,
+  editionDate: z.iso.date(),
+  sizeBytes: z.int().positive(),
+  sha256: z.string().regex(/^[0-9a-f]{64}$/),
+  /** Species id to page number, from 1. Absent when the document has no species map. */
+  speciesPages: z.record(z.string(), z.int().positive()).optional()
+})
+
+export const manifestSchema = z.object({
+  contentVersion: counterSchema,
+  documents: z.array(publishedDocumentSchema).min(1),
+  speciesVersion: counterSchema,
+  speciesUrl: z.string().min(1),
+  placesVersion: counterSchema,
+  placesUrl: z.string().min(1)
+})
+
+export type PublishedDocument = z.infer<typeof publishedDocumentSchema>
+
+export type ContentManifest = z.infer<typeof manifestSchema>

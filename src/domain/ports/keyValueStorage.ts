@@ -1,0 +1,4 @@
+export type KeyValueStorage = {
+  getString: (key: string) => string | undefined
+  setString: (key: string, value: string) => void
+}
