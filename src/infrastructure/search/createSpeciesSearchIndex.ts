@@ -1,0 +1,91 @@
+import type { Species } from '@/domain/species/species'
+import type { SpeciesSearchIndex, SpeciesSearchResult } from '@/domain/species/speciesSearch'
+
+import { buildNameIndex, findExactMatches, findFuzzyMatches, type NameIndex, type NameMatches } from './nameIndex'
+import { splitWords } from './searchTerms'
+
+// About three times the longest name. A longer query matches nothing and is not tokenized.
+const MAX_QUERY_LENGTH = 100
+
+function sortByCommonName(speciesList: Species[]): Species[] {
+  return speciesList
+    .map(species => ({ species, sortKey: splitWords(species.commonName).join(' ') }))
+    .sort((first, second) => Number(first.sortKey > second.sortKey) - Number(first.sortKey < second.sortKey))
+    .map(({ species }) => species)
+}
+
+function intersectMatches(words: string[], findWordMatches: (word: string) => NameMatches): NameMatches {
+  const [firstWord = '', ...otherWords] = new Set(words)
+  const matches = findWordMatches(firstWord)
+
+  for (const word of otherWords) {
+    if (matches.size === 0) break
+    const wordMatches = findWordMatches(word)
+    matches.forEach((match, speciesIndex) => {
+      const wordMatch = wordMatches.get(speciesIndex)
+      if (!wordMatch) {
+        matches.delete(speciesIndex)
+        return
+      }
+      match.rank += wordMatch.rank
+      if (match.isCommonNameMatch && !wordMatch.isCommonNameMatch) {
+        match.isCommonNameMatch = false
+        match.otherName = wordMatch.otherName
+      }
+    })
+  }
+
+  return matches
+}
+
+/** Runs the strategies in order and returns the first non-empty result, so fuzzy matches never dilute exact ones. */
+function findFirstMatches(strategies: (() => NameMatches)[]): NameMatches {
+  for (const findMatches of strategies) {
+    const matches = findMatches()
+    if (matches.size > 0) return matches
+  }
+
+  return new Map()
+}
+
+function findQueryMatches(index: NameIndex, words: string[]): NameMatches {
+  const findWordMatches = (word: string): NameMatches =>
+    findFirstMatches([() => findExactMatches(index, [word]), () => findFuzzyMatches(index, [word])])
+  if (words.length === 1) return intersectMatches(words, findWordMatches)
+
+  return findFirstMatches([
+    () => findExactMatches(index, words),
+    () => intersectMatches(words, word => findExactMatches(index, [word])),
+    () => findFuzzyMatches(index, words),
+    () => intersectMatches(words, findWordMatches)
+  ])
+}
+
+export function createSpeciesSearchIndex(speciesList: Species[]): SpeciesSearchIndex {
+  const sortedSpecies = sortByCommonName(speciesList)
+  const allResults = sortedSpecies.map(species => ({ species, matchedName: null }))
+  let index: NameIndex | undefined
+
+  function searchSpecies(query: string): SpeciesSearchResult[] {
+    const trimmedQuery = query.trim()
+    if (trimmedQuery === '') return allResults
+    const words = trimmedQuery.length > MAX_QUERY_LENGTH ? [] : splitWords(trimmedQuery)
+    if (words.length === 0) return []
+
+    index ??= buildNameIndex(sortedSpecies)
+    const matches = findQueryMatches(index, words)
+
+    // A bucket sort by rank keeps the A–Z order within each rank.
+    const resultsByRank: SpeciesSearchResult[][] = []
+    sortedSpecies.forEach((species, speciesIndex) => {
+      const match = matches.get(speciesIndex)
+      if (!match) return
+      const results = (resultsByRank[match.rank] ??= [])
+      results.push({ species, matchedName: match.isCommonNameMatch ? null : match.otherName })
+    })
+
+    return resultsByRank.flat()
+  }
+
+  return { searchSpecies }
+}
