@@ -1,0 +1,72 @@
+export type Axis = 'lat' | 'lng'
+
+export type CoordinateResult = { degrees: number } | { error: string }
+
+// Longer than a pair in degrees, minutes and seconds with labels; bounds the work on a mistaken paste.
+const MAX_TEXT_LENGTH = 100
+
+const AXES = {
+  lat: { name: 'latitude', maxDegrees: 90, hemispheres: ['N', 'S'], examples: '29.5 or 29 30.000 N' },
+  lng: { name: 'longitude', maxDegrees: 180, hemispheres: ['E', 'W'], examples: '-87.2 or 87 12.000 W' }
+}
+
+const AXIS_LABELS = { lat: /^LAT(?:ITUDE)?[.:=]? ?/, lng: /^(?:LON(?:G|GITUDE)?|LNG)[.:=]? ?/ }
+
+const NUMBER = String.raw`(\d+(?:[.,]\d+)?)`
+
+// Hemisphere, sign, degrees, minutes, seconds, hemisphere. A unit mark is optional, but must suit its position.
+const COORDINATE_PATTERN = new RegExp(
+  `^(?:([NSEW]) ?)?(?:([+-]) ?)?${NUMBER}(?:(?: ?° ?|[ :-])${NUMBER}(?:(?: ?' ?|[ :-])${NUMBER}(?: ?")?| ?')?| ?°)?(?: ?([NSEW]))?$`
+)
+
+function normalizeText(text: string): string {
+  return text
+    .replace(/[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g, '')
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/[º˚*]/g, '°')
+    .replace(/[′’‘´`]/g, "'")
+    .replace(/[″“”]|''/g, '"')
+    .toUpperCase()
+    .replace(/NORTH|SOUTH|EAST|WEST/g, word => word.charAt(0))
+    .replace(/\s+/g, ' ')
+    .trim()
+}
+
+function parseDecimal(text = '0'): number {
+  return Number(text.replace(',', '.'))
+}
+
+/** Reads decimal degrees, degrees and decimal minutes, or degrees, minutes and seconds. `error` is shown to the user. */
+export function parseCoordinate(text: string, axis: Axis): CoordinateResult {
+  const { name, maxDegrees, hemispheres, examples } = AXES[axis]
+  if (text.length > MAX_TEXT_LENGTH) return { error: `That is too long for a ${name}.` }
+
+  const normalizedText = normalizeText(text).replace(AXIS_LABELS[axis], '')
+  if (normalizedText === '') return { error: `Enter a ${name}.` }
+
+  const match = COORDINATE_PATTERN.exec(normalizedText)
+  if (!match) return { error: `Write one ${name}, like ${examples}.` }
+
+  const [, prefix, sign, degreesText, minutesText, secondsText, suffix] = match
+  const hemisphere = prefix ?? suffix
+  if (prefix && suffix) return { error: 'Use one direction letter, not two.' }
+  if (hemisphere && !hemispheres.includes(hemisphere))
+    return { error: `A ${name} is ${hemispheres.join(' or ')}, not ${hemisphere}.` }
+
+  const isNegative = hemisphere ? hemisphere === hemispheres[1] : sign === '-'
+  if (sign && (sign === '-') !== isNegative)
+    return { error: `The ${sign} sign and the ${hemisphere} disagree. Remove one.` }
+
+  const leadingParts = [degreesText, minutesText, secondsText].filter(Boolean).slice(0, -1)
+  if (/[.,]/.test(leadingParts.join(''))) return { error: `Only the last number can have decimals, like ${examples}.` }
+
+  const minutes = parseDecimal(minutesText)
+  const seconds = parseDecimal(secondsText)
+  if (minutes >= 60) return { error: 'Minutes must be under 60.' }
+  if (seconds >= 60) return { error: 'Seconds must be under 60.' }
+
+  const magnitude = parseDecimal(degreesText) + minutes / 60 + seconds / 3600
+  if (magnitude > maxDegrees) return { error: `A ${name} is between -${maxDegrees} and ${maxDegrees}.` }
+
+  return { degrees: isNegative && magnitude > 0 ? -magnitude : magnitude }
+}
