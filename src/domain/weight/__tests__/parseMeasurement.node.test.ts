@@ -9,8 +9,23 @@ const parseLength = (text, units = 'imperial') => parseMeasurement(text, MEASURE
 
 describe('parseMeasurement', () => {
   it.each([
-    ...['27.5', '27,5', '27 1/2', '27½', '27 ½', '27-1/2', '27  1 / 2', ' 27.50 ', '027.5', '27 2/4', '27\u00a01⁄2'],
-    ...['27.5 in', '27½"', '27.5”', '27.5″', '27.5 Inches', '２７.５']
+    '27.5',
+    '27,5',
+    '27 1/2',
+    '27½',
+    '27 ½',
+    '27-1/2',
+    '27  1 / 2',
+    ' 27.50 ',
+    '027.5',
+    '27 2/4',
+    '27\u00a01⁄2',
+    '27.5 in',
+    '27½"',
+    '27.5”',
+    '27.5″',
+    '27.5 Inches',
+    '２７.５'
   ])('reads "%s" as 27.5 in', text => {
     expect(parseLength(text)).toEqual({ inches: 27.5, wasSnapped: false })
   })
