@@ -2,6 +2,12 @@ import { z } from 'zod'
 
 import { JURISDICTION_IDS } from './jurisdictions'
 
+// Twelve documents with their species maps take about 25 KB.
+export const MAX_MANIFEST_BYTES = 1_000_000
+
+// Far above any agency's booklet; a larger figure is a publishing error.
+const MAX_DOCUMENT_BYTES = 200_000_000
+
 // Ids and versions become file names, so they exclude separators, dots and non-ASCII characters.
 const fileNamePartSchema = z.string().regex(/^[a-z0-9][a-z0-9-]{0,63}$/)
 
@@ -11,7 +17,7 @@ export const publishedDocumentSchema = z.object({
   id: fileNamePartSchema,
   jurisdictionId: z.enum(JURISDICTION_IDS),
   kind: z.enum(['regulations', 'records']),
-  title: z.string().min(1),
+  title: z.string().min(1).max(200),
   /** A summary is typeset by Tailspot; an agency document is the agency's own PDF. */
   origin: z.enum(['summary', 'agency']),
   /** The agency's page for this document. */
@@ -20,7 +26,7 @@ export const publishedDocumentSchema = z.object({
   remoteUrl: z.string().min(1),
   version: fileNamePartSchema,
   editionDate: z.iso.date(),
-  sizeBytes: z.int().positive(),
+  sizeBytes: z.int().positive().max(MAX_DOCUMENT_BYTES),
   sha256: z.string().regex(/^[0-9a-f]{64}$/),
   /** Species id to page number, from 1. Absent when the document has no species map. */
   speciesPages: z.record(z.string(), z.int().positive()).optional()
@@ -28,7 +34,13 @@ export const publishedDocumentSchema = z.object({
 
 export const manifestSchema = z.object({
   contentVersion: counterSchema,
-  documents: z.array(publishedDocumentSchema).min(1),
+  documents: z
+    .array(publishedDocumentSchema)
+    .min(1)
+    .refine(
+      documents => new Set(documents.map(({ id }) => id)).size === documents.length,
+      'Document ids must be unique'
+    ),
   speciesVersion: counterSchema,
   speciesUrl: z.string().min(1),
   placesVersion: counterSchema,
