@@ -1,0 +1,25 @@
+commonName: Gray Snapper
+otherNames: [mangrove snapper, mango, mangrove, black snapper, grey snapper, grovers]
+scientificName: Lutjanus griseus
+family: Lutjanidae
+category: reef
+description:
+  A sharp-eyed bait thief that learns fast and shies from heavy leader. Chum it away from cover, then drift back a live
+  shrimp or small baitfish on fluorocarbon. It feeds most boldly at night.
+habitat:
+  Young fish crowd mangroves, docks, bridges and jetties, and even enter fresh water. Adults move out to reefs, wrecks
+  and rigs.
+foodValue: 5
+foodNotes: White, flaky and mild, as good pan-seared as it is in ceviche.
+typicalLengthIn: { min: 10, max: 22 }
+bodyType: snapper
+lengthType: total
+protection: none
+markPoints:
+  - { text: 'Dark stripe from snout through eye, boldest when young', x: 125, y: 280 }
+  - { text: 'Gray to brick red, with rows of coppery dots', x: 560, y: 290 }
+  - { text: 'Dark-edged dorsal fin', x: 470, y: 135 }
+  - { text: 'Rounded anal fin', x: 790, y: 440 }
+hazards:
+  - kind: handling
+    text: It snaps its canine teeth shut on fingers while being unhooked.

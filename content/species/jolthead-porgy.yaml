@@ -1,0 +1,23 @@
+commonName: Jolthead Porgy
+otherNames: [jolthead, porgy, bajonado]
+scientificName: Calamus bajonado
+family: Sparidae
+category: reef
+description:
+  The largest of the Gulf's long-faced porgies, said to jolt shellfish off the rocks with its head. It cruises alone,
+  crunching urchins and crabs, and pulls hard when it picks up a shrimp.
+habitat: Reefs and the sand and grass between them, mainly off Florida.
+foodValue: 4
+foodNotes: Moist and fine-grained, close to hogfish in flavor.
+typicalLengthIn: { min: 14, max: 24 }
+bodyType: flatSided
+lengthType: total
+protection: none
+markPoints:
+  - { text: 'Orange at the corner of the mouth', x: 125, y: 355 }
+  - { text: 'Blue line under the high-set eye', x: 205, y: 265 }
+  - { text: 'Long, sloping face', x: 135, y: 270 }
+  - { text: 'Silvery sides with a brassy sheen', x: 560, y: 290 }
+hazards:
+  - kind: eating
+    text: The biggest reef fish are an occasional cause of ciguatera.

@@ -1,0 +1,23 @@
+commonName: Longbill Spearfish
+otherNames: [spearfish]
+scientificName: Tetrapturus pfluegeri
+family: Istiophoridae
+category: pelagic
+description:
+  The rarest and slightest of the Gulf's billfishes, with a bill that is short despite the name. It shows up alone
+  behind lures trolled for marlin. Keep it in the water and release it.
+habitat: Near the surface of the open ocean, well beyond the shelf.
+foodValue: 1
+foodNotes: It may not be kept in any Gulf waters.
+typicalLengthIn: { min: 52, max: 68 }
+bodyType: generic
+lengthType: lowerJawFork
+protection: everywhere
+markPoints:
+  - { text: 'Short bill, not far beyond the lower jaw', x: 110, y: 295 }
+  - { text: 'Unspotted dorsal fin stays high along the back', x: 620, y: 215 }
+  - { text: 'Very slim, flat-sided body', x: 600, y: 305 }
+  - { text: 'Vent far in front of the anal fin', x: 660, y: 340 }
+hazards:
+  - kind: handling
+    text: Even a short bill can stab, so stay to one side as you remove the hook.

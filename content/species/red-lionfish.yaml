@@ -1,0 +1,25 @@
+commonName: Red Lionfish
+otherNames: [lionfish, turkeyfish, pez león]
+scientificName: Pterois volitans
+family: Scorpaenidae
+category: reef
+description:
+  An Indo-Pacific invader that gorges on young reef fish and has few enemies here. It seldom takes a hook, so most are
+  speared by divers. Wildlife agencies encourage removing every one.
+habitat: Natural and artificial reefs, from shallow bridges to deep ledges, all around the Gulf.
+foodValue: 5
+foodNotes: Buttery, white and safe to eat, since the venom is only in the spines.
+typicalLengthIn: { min: 8, max: 15 }
+bodyType: generic
+lengthType: total
+protection: none
+markPoints:
+  - { text: 'Long, separate, venomous dorsal spines', x: 470, y: 90 }
+  - { text: 'Red-brown and white zebra bars', x: 680, y: 300 }
+  - { text: 'Huge, fan-like pectoral fins', x: 470, y: 430 }
+  - { text: 'Fleshy tentacle above the eye', x: 175, y: 205 }
+hazards:
+  - kind: handling
+    text:
+      Dorsal, pelvic and anal spines are venomous, even on a dead fish. Soak a sting in hot, not scalding, water and get
+      medical advice.

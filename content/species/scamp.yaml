@@ -1,0 +1,19 @@
+commonName: Scamp
+otherNames: [scamp grouper, broomtail, abadejo]
+scientificName: Mycteroperca phenax
+family: Epinephelidae
+category: reef
+description:
+  A small, quick grouper that will leave the bottom to chase a meal. Lighter leader and a small live bait or a
+  fluttering jig catch more than standard grouper gear does.
+habitat: High ledges, pinnacles and rigs on the middle and outer shelf.
+foodValue: 5
+foodNotes: 'Widely thought the finest grouper of all: very white, sweet and tender.'
+typicalLengthIn: { min: 16, max: 26 }
+bodyType: grouper
+lengthType: total
+protection: none
+markPoints:
+  - { text: 'Ragged tail with long, uneven rays', x: 1120, y: 230 }
+  - { text: 'Small brown spots, often in clusters', x: 560, y: 280 }
+  - { text: 'Touch of yellow at the corner of the mouth', x: 165, y: 335 }

@@ -1,0 +1,19 @@
+commonName: Speckled Hind
+otherNames: [Kitty Mitchell, calico grouper, strawberry grouper]
+scientificName: Epinephelus drummondhayi
+family: Epinephelidae
+category: reef
+description:
+  A scarce, beautifully freckled grouper that Gulf crews call Kitty Mitchell. It turns up one at a time on cut bait
+  meant for scamp or snowy grouper. Some juveniles are bright yellow.
+habitat: Rocky ledges and hard ridges on the outer shelf.
+foodValue: 5
+foodNotes: Tender and sweet enough to rival scamp.
+typicalLengthIn: { min: 16, max: 30 }
+bodyType: grouper
+lengthType: total
+protection: none
+markPoints:
+  - { text: 'Dense white speckles over body and fins', x: 560, y: 280 }
+  - { text: 'Deep, dark red-brown body', x: 450, y: 350 }
+  - { text: 'Square tail with sharp corners', x: 1125, y: 230 }

@@ -1,0 +1,19 @@
+commonName: Tomtate
+otherNames: [ruby red lips, ruby lips, redmouth grunt, spottail grunt]
+scientificName: Haemulon aurolineatum
+family: Haemulidae
+category: reef
+description:
+  A slim little grunt that blankets reefs and reaches a bait before anything better can. Most anglers put it straight
+  back down on a bigger hook for amberjack or grouper.
+habitat: Wrecks, artificial reefs and live bottom throughout the shelf.
+foodValue: 2
+foodNotes: Edible but thin and bony, and of more use as bait.
+typicalLengthIn: { min: 6, max: 9 }
+bodyType: grunt
+lengthType: total
+protection: none
+markPoints:
+  - { text: 'Black spot at the base of the tail', x: 975, y: 300 }
+  - { text: 'Yellow-bronze stripe from eye to tail', x: 560, y: 290 }
+  - { text: 'Bright red inside the mouth', x: 85, y: 318 }

@@ -1,0 +1,20 @@
+commonName: Yellowedge Grouper
+otherNames: [yellowedge, yellow-edge grouper]
+scientificName: Hyporthodus flavolimbatus
+family: Epinephelidae
+category: reef
+description:
+  The main grouper of the Gulf's deep-drop grounds, slow to grow and very long-lived. It sits in or beside a burrow and
+  takes squid or cut fish lowered to its doorstep.
+habitat: Mud, sand and low rock beyond the shelf edge, often alongside tilefish.
+foodValue: 5
+foodNotes: Snow-white and buttery, and a favorite with Gulf chefs.
+typicalLengthIn: { min: 22, max: 36 }
+bodyType: grouper
+lengthType: total
+protection: none
+markPoints:
+  - { text: 'Yellow edges on the dorsal and pectoral fins', x: 520, y: 145 }
+  - { text: 'Thin pale blue line from eye to cheek corner', x: 215, y: 305 }
+  - { text: 'Tan to gray-brown body, plain in adults', x: 600, y: 290 }
+  - { text: 'Yellow iris', x: 165, y: 262 }

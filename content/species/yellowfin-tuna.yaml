@@ -1,0 +1,23 @@
+commonName: Yellowfin Tuna
+otherNames: [yellowfin, YFT, ahi, Allison tuna]
+scientificName: Thunnus albacares
+family: Scombridae
+category: pelagic
+description:
+  The fish that draws boats to the deep rigs off Louisiana all year. It crashes poppers, live baits and drifted chunks,
+  then settles into punishing circles beneath the hull.
+habitat: Blue water around floating platforms, salt domes and current edges.
+foodValue: 5
+foodNotes: Ruby-red loins for sashimi or a very hot grill.
+typicalLengthIn: { min: 36, max: 66 }
+bodyType: generic
+lengthType: fork
+protection: none
+markPoints:
+  - { text: 'Long, yellow, sickle-shaped second dorsal and anal fins', x: 720, y: 100 }
+  - { text: 'Bright yellow finlets', x: 870, y: 258 }
+  - { text: 'Golden stripe along the side', x: 520, y: 280 }
+  - { text: 'Pectoral fin reaches the second dorsal fin', x: 560, y: 305 }
+hazards:
+  - kind: eating
+    text: Bleed and ice it promptly, since warm tuna causes scombroid poisoning.
