@@ -206,11 +206,10 @@
   difference: Sailfish has a spotted sail far taller than its body; longbill spearfish has a much lower, unspotted fin.
 - species: [atlantic-sharpnose-shark, blacknose-shark]
   difference:
-    Blacknose shark has a dark smudge on the snout tip; Atlantic sharpnose has a plain snout and usually white side
-    spots.
+    Blacknose shark has a dark smudge on the snout tip; sharpnose shark has a plain snout and usually white side spots.
 - species: [atlantic-sharpnose-shark, finetooth-shark]
   difference:
-    The second dorsal fin starts over the middle of the anal fin on Atlantic sharpnose, and over its front on finetooth
+    The second dorsal fin starts over the middle of the anal fin on sharpnose shark, and over its front on finetooth
     shark.
 - species: [blacktip-shark, spinner-shark]
   difference: Spinner shark has a black-tipped anal fin once past the pup stage; on blacktip shark that fin is pale.
