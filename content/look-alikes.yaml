@@ -28,7 +28,7 @@
 - species: [gray-snapper, dog-snapper]
   difference: Dog snapper has a pale triangle under the eye; gray snapper does not.
 - species: [dog-snapper, schoolmaster]
-  difference: Dog snapper has a pale teardrop patch below the eye; schoolmaster has only a thin blue line.
+  difference: Dog snapper has a pale teardrop patch below the eye; schoolmaster has at most a thin blue line.
 - species: [cubera-snapper, dog-snapper]
   difference: Cubera snapper has a plain cheek; dog snapper has a pale triangle and blue dots there.
 - species: [yellowtail-snapper, rainbow-runner]

@@ -4,8 +4,8 @@ scientificName: Epinephelus morio
 family: Epinephelidae
 category: reef
 description:
-  A homebody that digs and tends its own pit in the bottom. It is less choosy than a gag and swallows dead bait, squid
-  or a jig bounced on a slow drift. The fight is a heavy, stubborn pull.
+  A scarlet-mouthed homebody that digs and tends its own pit in the bottom. It is less choosy than a gag and swallows
+  dead bait, squid or a jig bounced on a slow drift. The fight is a heavy, stubborn pull.
 habitat: Flat limestone with holes and sponges, above all on the broad West Florida Shelf.
 foodValue: 5
 foodNotes: Sweet, with a softer flake than gag; good blackened or in chowder.
@@ -17,7 +17,6 @@ markPoints:
   - { text: 'Tall spiny dorsal fin with a smooth, unnotched edge', x: 430, y: 125 }
   - { text: 'Rusty red with scattered pale blotches', x: 580, y: 290 }
   - { text: 'Tiny black dots around the eye', x: 170, y: 285 }
-  - { text: 'Scarlet-orange lining of the mouth', x: 85, y: 325 }
 hazards:
   - kind: handling
     text: The dorsal spines are long and stiff, and stand up when it thrashes.

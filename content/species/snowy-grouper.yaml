@@ -15,5 +15,5 @@ lengthType: total
 protection: none
 markPoints:
   - { text: 'Rows of white spots, fading on big fish', x: 560, y: 290 }
-  - { text: 'Dark saddle just ahead of the tail', x: 945, y: 275 }
+  - { text: 'Dark saddle ahead of the tail, boldest when young', x: 945, y: 275 }
   - { text: 'Black edge on the spiny dorsal fin', x: 450, y: 140 }

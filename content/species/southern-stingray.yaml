@@ -5,7 +5,7 @@ family: Dasyatidae
 category: other
 description:
   A broad ray that lies buried in sand with only its eyes showing. It takes dead bait and then suctions itself to the
-  bottom like an anchor. Shuffle your feet when wading, and it will move off.
+  bottom like an anchor. Shuffle along when wading, and it will move off.
 habitat: Sandy flats, seagrass and surf, and the sand around nearshore reefs.
 foodValue: 2
 foodNotes: The wings give firm, stringy meat that can be skinned and sautéed.

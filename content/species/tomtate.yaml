@@ -4,8 +4,8 @@ scientificName: Haemulon aurolineatum
 family: Haemulidae
 category: reef
 description:
-  A slim little grunt that blankets reefs and reaches a bait before anything better can. Most anglers put it straight
-  back down on a bigger hook for amberjack or grouper.
+  A slim little grunt, bright red inside the mouth, that blankets reefs and reaches a bait before anything better can.
+  Most anglers put it straight back down on a bigger hook for amberjack or grouper.
 habitat: Wrecks, artificial reefs and live bottom throughout the shelf.
 foodValue: 2
 foodNotes: Edible but thin and bony, and of more use as bait.
@@ -16,4 +16,4 @@ protection: none
 markPoints:
   - { text: 'Black spot at the base of the tail', x: 975, y: 300 }
   - { text: 'Yellow-bronze stripe from eye to tail', x: 560, y: 290 }
-  - { text: 'Bright red inside the mouth', x: 85, y: 318 }
+  - { text: 'Thinner yellow stripe high on the back', x: 520, y: 230 }

@@ -20,4 +20,4 @@ markPoints:
   - { text: 'Stiff, nearly upright tail', x: 1100, y: 300 }
 hazards:
   - kind: handling
-    text: The scissor jaws cause serious wounds with the lightest brush, so keep feet well clear.
+    text: The scissor jaws cause serious wounds with the lightest brush, so stand well clear.

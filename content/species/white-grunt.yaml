@@ -15,5 +15,5 @@ lengthType: total
 protection: none
 markPoints:
   - { text: 'Wavy blue and yellow stripes on the head only', x: 170, y: 290 }
-  - { text: 'Red-orange lining of the mouth', x: 85, y: 330 }
+  - { text: 'Long snout with a large, thick-lipped mouth', x: 85, y: 330 }
   - { text: 'Large, bronze-edged scales on the upper side', x: 540, y: 230 }

@@ -37,7 +37,7 @@ describe('the species accounts', () => {
 
   test('no text has a unit of length, weight or depth, which would ignore the units setting', () => {
     const unitPattern =
-      /\d\s*(in|ft|lbs?|oz|[ck]?m|kg)\b|\b(inch(es)?|foot|pounds?|ounces?|fathoms?|miles?|\w*meters?|\w*grams?)\b|(?<!your |keep )\bfeet\b/i
+      /\d\s*(in|ft|lbs?|oz|[ck]?m|kg)\b|\b(inch(es)?|foot|feet|pounds?|ounces?|fathoms?|miles?|\w*meters?|\w*grams?)\b/i
     const texts = speciesList.flatMap(species => [
       ...listProse(species),
       species.marks,
