@@ -1,9 +1,11 @@
 import { mkdir, writeFile } from 'node:fs/promises'
 import path from 'node:path'
+import { parseArgs } from 'node:util'
 
 import sharp from 'sharp'
 
 import { buildStateOutlines } from './buildStateOutlines'
+import { buildChart } from './chart/buildChart'
 import { drawHomeHeader, drawHomeTile, TILE_COLORS } from './drawHomeArtwork'
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../assets/maps')
@@ -19,11 +21,16 @@ async function writeImage(fileName: string, svg: string): Promise<void> {
 }
 
 async function buildMaps(): Promise<void> {
+  const { values } = parseArgs({ options: { 'gshhg-directory': { type: 'string' } } })
+  const gshhgDirectory = values['gshhg-directory']
+
   await mkdir(OUTPUT_DIRECTORY, { recursive: true })
   await writeJson('stateOutlines.json', buildStateOutlines())
   await writeImage('homeHeader.webp', drawHomeHeader())
   await writeImage('homeTile.webp', drawHomeTile(TILE_COLORS.light))
   await writeImage('homeTileDark.webp', drawHomeTile(TILE_COLORS.dark))
+  if (gshhgDirectory) await writeJson('chart.json', buildChart(gshhgDirectory))
+  else console.log('Kept chart.json: rebuilding it needs --gshhg-directory (see docs/places.md)')
   console.log(`Wrote ${OUTPUT_DIRECTORY}`)
 }
 

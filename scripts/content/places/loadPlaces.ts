@@ -5,11 +5,14 @@ import type { Place } from '@/domain/places/place'
 import { createCellError, readNumberedTable } from '../readTable'
 import { placeRowSchema, type PlaceRow } from './placeRow'
 
+const nameCollator = new Intl.Collator('en-US', { numeric: true, sensitivity: 'base' })
+
+/** Sorted by name, so that the phone never has to collate. */
 export function loadPlaces(contentDirectory: string): Place[] {
   const filePath = path.join(contentDirectory, 'places.csv')
   const rowNumbersById = new Map<string, number>()
 
-  return readNumberedTable(filePath, placeRowSchema).map(({ rowNumber, value: row }) => {
+  const places = readNumberedTable(filePath, placeRowSchema).map(({ rowNumber, value: row }): Place => {
     const firstRowNumber = rowNumbersById.get(row.id)
     if (firstRowNumber)
       throw createCellError(filePath, rowNumber, 'id', `"${row.id}" is already used in row ${firstRowNumber}`)
@@ -28,6 +31,8 @@ export function loadPlaces(contentDirectory: string): Place[] {
       ...(row.water_type === 'fresh' && { isFreshwater: true })
     }
   })
+
+  return places.sort((a, b) => nameCollator.compare(a.name, b.name) || nameCollator.compare(a.id, b.id))
 }
 
 function buildNote(row: PlaceRow): string {

@@ -10,7 +10,7 @@ const AXES = {
   lng: { name: 'longitude', maxDegrees: 180, hemispheres: ['E', 'W'], examples: '-87.2 or 87 12.000 W' }
 }
 
-const AXIS_LABELS = { lat: /^LAT(?:ITUDE)?[.:=]? ?/, lng: /^(?:LON(?:G|GITUDE)?|LNG)[.:=]? ?/ }
+const AXIS_LABELS = { lat: /^LAT(?:ITUDE)?[.:=]? ?/, lng: /^(?:LON(?:GITUDE|G)?|LNG)[.:=]? ?/ }
 
 const NUMBER = String.raw`(\d+(?:[.,]\d+)?)`
 
@@ -18,6 +18,13 @@ const NUMBER = String.raw`(\d+(?:[.,]\d+)?)`
 const COORDINATE_PATTERN = new RegExp(
   `^(?:([NSEW]) ?)?(?:([+-]) ?)?${NUMBER}(?:(?: ?° ?|[ :-])${NUMBER}(?:(?: ?' ?|[ :-])${NUMBER}(?: ?")?| ?')?| ?°)?(?: ?([NSEW]))?$`
 )
+
+// Punctuation, a space, or a hemisphere letter that runs into the next coordinate.
+const PAIR_SEPARATOR_PATTERN = / ?[,;/] ?| |([NSEW])(?=\d)/g
+
+const DECIMAL_PAIR_PATTERN = /^[+-]?\d+[.,]\d+°? \d+[.,]\d+°?$/
+
+const LONGITUDE_HINT_PATTERN = /^L[ON]|^[EW]|[\d°'" ][EW]$/
 
 function normalizeText(text: string): string {
   return text
@@ -69,4 +76,29 @@ export function parseCoordinate(text: string, axis: Axis): CoordinateResult {
   if (magnitude > maxDegrees) return { error: `A ${name} is between -${maxDegrees} and ${maxDegrees}.` }
 
   return { degrees: isNegative && magnitude > 0 ? -magnitude : magnitude }
+}
+
+/**
+ * Splits a pasted pair into its latitude and longitude texts. Returns null unless exactly one split is a valid
+ * reading, or if `text` also reads as a single coordinate ("29,5" and "29 30").
+ */
+export function splitCoordinatePair(text: string): Record<Axis, string> | null {
+  if (text.length > MAX_TEXT_LENGTH) return null
+
+  const pairText = normalizeText(text).replace(/^[([] ?| ?[)\].]$/g, '')
+  if (COORDINATE_PATTERN.test(pairText) && !DECIMAL_PAIR_PATTERN.test(pairText)) return null
+
+  const readings = new Map<string, Record<Axis, string>>()
+  for (const separator of pairText.matchAll(PAIR_SEPARATOR_PATTERN)) {
+    const splitIndex = separator.index + (separator[1]?.length ?? 0)
+    const first = pairText.slice(0, splitIndex)
+    const second = pairText.slice(separator.index + separator[0].length)
+    // Longitude may come first only when a hemisphere letter or a label says so.
+    const texts = LONGITUDE_HINT_PATTERN.test(first) ? { lat: second, lng: first } : { lat: first, lng: second }
+    const lat = parseCoordinate(texts.lat, 'lat')
+    const lng = parseCoordinate(texts.lng, 'lng')
+    if ('degrees' in lat && 'degrees' in lng) readings.set(`${lat.degrees} ${lng.degrees}`, texts)
+  }
+
+  return readings.size === 1 ? ([...readings.values()][0] ?? null) : null
 }

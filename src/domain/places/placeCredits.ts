@@ -39,7 +39,13 @@ export const PLACE_CREDITS: PlaceCredit[] = [
   },
   {
     sourceIds: [],
-    credit: 'Coastline and state outlines: U.S. Census Bureau and Natural Earth',
+    credit: 'Offline chart: GSHHG 2.3.6 shorelines and rivers (Wessel and Smith)',
+    terms: 'LGPL-3.0-or-later'
+  },
+  { sourceIds: [], credit: 'Town positions: GeoNames', terms: 'CC BY 4.0' },
+  {
+    sourceIds: [],
+    credit: 'Home artwork and state outlines: Natural Earth and U.S. Census Bureau',
     terms: 'Public domain'
   }
 ]

@@ -1,0 +1,14 @@
+import type { Point, Rectangle } from './projection'
+
+/** Paths are SVG path data in chart units. Adjacent tiles overlap slightly. */
+export type ChartTile = Rectangle & { landPath: string; riversPath: string }
+
+export type Town = Point & { name: string }
+
+export type ChartData = {
+  /** The whole chart as one tile, simplified for wide views. */
+  overview: ChartTile
+  tiles: ChartTile[]
+  /** In order of labeling priority. */
+  towns: Town[]
+}
