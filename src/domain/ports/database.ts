@@ -6,6 +6,8 @@ export type SqlExecutor = {
 }
 
 export type Database = SqlExecutor & {
+  /** Rejects when the file cannot be opened or migrated. The other methods open it themselves. */
+  openDatabase: () => Promise<void>
   /** Commits when `operation` resolves and rolls back when it rejects. No other statement runs meanwhile. */
   runTransaction: (operation: (transaction: SqlExecutor) => Promise<void>) => Promise<void>
 }

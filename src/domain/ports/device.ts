@@ -29,3 +29,13 @@ export type KeepAwake = {
 export type Clock = { getNow: () => Date }
 
 export type IdGenerator = { createId: () => string }
+
+export type DeviceServices = {
+  appLifecycle: AppLifecycle
+  clock: Clock
+  connectivity: Connectivity
+  externalLinks: ExternalLinks
+  haptics: Haptics
+  idGenerator: IdGenerator
+  keepAwake: KeepAwake
+}

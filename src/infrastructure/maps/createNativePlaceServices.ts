@@ -1,0 +1,3 @@
+export function createNativePlaceServices(): object {
+  return {}
+}
