@@ -1,0 +1,3 @@
+export function createPreviewDocumentServices(): object {
+  return {}
+}

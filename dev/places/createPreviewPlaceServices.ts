@@ -1,0 +1,3 @@
+export function createPreviewPlaceServices(): object {
+  return {}
+}
