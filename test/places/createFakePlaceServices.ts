@@ -1,0 +1,3 @@
+export function createFakePlaceServices(): object {
+  return {}
+}
