@@ -1,0 +1,75 @@
+import type { CatalogEntry } from '../catalog'
+import type { GeneralRules } from '../regulations/generalRules'
+import type { LimitRow } from '../regulations/limits'
+import type { Canvas } from './Canvas'
+import { createBullet, createHeading, createRuleItem, createTitle, createWarning, createWebLink } from './components'
+import type { Chapter } from './drawDocument'
+import { createText, type Element } from './layout'
+import { createBoundaryDiagram, createZoneMap } from './maps'
+import { createMeasuringDiagrams } from './measuringDiagrams'
+import { TEXT } from './style'
+
+const READING_GUIDE = [
+  {
+    name: 'Slot size',
+    text: 'The smallest and the largest length that you may keep. Any allowance for a larger fish is in the notes.'
+  },
+  { name: 'Aggregate', text: 'One daily limit that several species share. Each species’ own bag applies as well.' },
+  {
+    name: 'Season bar',
+    text: 'Green months are open, and dark red ones are closed. The dates above the bar are the rule.'
+  },
+  {
+    name: 'Not confirmed',
+    text: 'Our sources do not state this. It never means open or unlimited, and neither does a limit that a page leaves out.'
+  },
+  { name: 'Confirm with the agency', text: 'The source is second-hand, undated or older than 2025.' }
+]
+
+/** The chapters that are not about one species. */
+export function createGeneralChapters(
+  canvas: Canvas,
+  entry: CatalogEntry,
+  general: GeneralRules,
+  rows: LimitRow[]
+): Chapter[] {
+  function createChapter(title: string, elements: Element[]): Chapter {
+    return { title, anchor: `chapter:${title}`, elements: [createTitle(canvas, title), ...elements] }
+  }
+
+  function createTopics(topics: GeneralRules['topics']): Element[] {
+    return topics.flatMap(({ title, items }) => [
+      createHeading(canvas, title),
+      ...items.map(item => createRuleItem(canvas, item))
+    ])
+  }
+
+  const credits = new Set([...rows.map(row => row.credit).sort(), ...general.credits])
+
+  return [
+    createChapter('Where these rules apply', [
+      createBoundaryDiagram(canvas, entry.jurisdictionId, general),
+      ...general.boundary.paragraphs.map(text => createText(canvas, text, TEXT.body)),
+      ...(general.zoneMap ? [createZoneMap(canvas, general.zoneMap)] : []),
+      ...createTopics(general.zones)
+    ]),
+    createChapter('Licenses, gear and landing', createTopics(general.topics)),
+    createChapter('How to measure', [
+      ...general.measuring.map(item => createRuleItem(canvas, item)),
+      ...createMeasuringDiagrams(canvas, rows)
+    ]),
+    createChapter('Official links and sources', [
+      createText(canvas, [`The authority is ${general.agency.name}.`, general.legalText].join(' ').trim(), TEXT.body),
+      createWebLink(canvas, 'Official regulations', entry.sourceUrl),
+      ...general.links.map(({ label, url }) => createWebLink(canvas, label, url)),
+      createWarning(
+        canvas,
+        'Rules change, and seasons can close early',
+        'An AI model compiled this summary from the sources below. No agency has reviewed it.'
+      ),
+      createHeading(canvas, 'Sources'),
+      ...[...credits].map(credit => createBullet(canvas, credit, { ...TEXT.body, size: 13 })),
+      ...createTopics([{ title: 'Reading a species page', items: READING_GUIDE }])
+    ])
+  ]
+}

@@ -1,0 +1,107 @@
+import type { Fact, ZoneLimit } from '../regulations/describeLimit'
+import { MONTH_NAMES, parseSeason, type Season } from '../regulations/parseSeason'
+import type { Canvas } from './Canvas'
+import { createBullet, createIcon } from './components'
+import { centerVertically, createFigure, createPanel, createRow, createStack, createText, type Element } from './layout'
+import { COLORS, TEXT, type TextStyle } from './style'
+
+// Values up to this length fit a half-width tile as a large figure.
+const FIGURE_MAX_LENGTH = 8
+const SHORT_TEXT_MAX_LENGTH = 13
+
+const LABEL_WIDTH = 76
+
+/** Size and bag as large tiles, then the other facts as labelled lines. */
+export function createSharedFacts(canvas: Canvas, facts: Fact[]): Element[] {
+  const prohibition = facts.find(fact => fact.kind === 'prohibition')
+  if (prohibition) return [createProhibitionBanner(canvas, prohibition)]
+
+  const tileFacts = facts.filter(fact => fact.kind === 'size' || fact.kind === 'bag')
+  const lines = facts.filter(fact => !tileFacts.includes(fact)).map(fact => createFactLine(canvas, fact, TEXT.value))
+
+  return [
+    tileFacts.length > 0 && createRow(tileFacts.map(fact => ({ element: createFactTile(canvas, fact) }))),
+    lines.length > 0 && createPanel(canvas, createStack(lines, 5), { fill: COLORS.background })
+  ].filter(element => element !== false)
+}
+
+export function createZoneCard(canvas: Canvas, { zones, facts, rules }: ZoneLimit): Element {
+  const content = createStack(
+    [
+      createText(canvas, zones.join(', '), { font: 'display', size: 16, color: COLORS.link }),
+      ...facts.map(fact => createFactLine(canvas, fact, TEXT.strong)),
+      ...rules.map(rule => createBullet(canvas, rule, { ...TEXT.body, size: 13 }))
+    ],
+    2
+  )
+  return createPanel(canvas, content, { stroke: COLORS.nightCoast, padding: 8 })
+}
+
+function getValueColor({ kind, value, isUnconfirmed }: Fact): string {
+  if (isUnconfirmed) return COLORS.warning
+  return kind === 'prohibition' || (kind === 'season' && value.startsWith('Closed')) ? COLORS.error : COLORS.text
+}
+
+function createFactTile(canvas: Canvas, fact: Fact): Element {
+  const { length } = fact.value
+  const shortStyle = length <= FIGURE_MAX_LENGTH ? TEXT.figure : { ...TEXT.figure, size: 24 }
+  const style = length <= SHORT_TEXT_MAX_LENGTH ? shortStyle : TEXT.value
+  const content = createStack([
+    createText(canvas, fact.label, TEXT.label),
+    createText(canvas, fact.value, { ...style, color: getValueColor(fact) }),
+    fact.detail && createText(canvas, fact.detail, { ...TEXT.secondary, color: COLORS.text })
+  ])
+  return createPanel(canvas, content, { fill: fact.isUnconfirmed ? COLORS.warningTint : COLORS.shallows })
+}
+
+function createFactLine(canvas: Canvas, fact: Fact, style: TextStyle): Element {
+  const season = fact.kind === 'season' ? parseSeason(fact.value) : undefined
+  // Aligns the label's baseline with the value's.
+  const label = createStack([createFigure(style.size - TEXT.label.size), createText(canvas, fact.label, TEXT.label)])
+  const text = [fact.value, fact.detail].filter(Boolean).join(' ')
+  const value = createText(canvas, text, { ...style, color: getValueColor(fact) })
+  const line = createRow([{ element: label, width: LABEL_WIDTH }, { element: value }], 4)
+
+  return createStack([line, season && createSeasonCalendar(canvas, season)], 4)
+}
+
+/** Twelve months in a bar: pale where the season is open, dark where it is closed. */
+function createSeasonCalendar(canvas: Canvas, { areSpansOpen, spans }: Season): Element {
+  const barHeight = 8
+
+  return createFigure(barHeight + 13, ({ x, y, width }) => {
+    const monthWidth = width / MONTH_NAMES.length
+    const [spanColor, restColor] = areSpansOpen ? [COLORS.openSeason, COLORS.error] : [COLORS.error, COLORS.openSeason]
+
+    canvas.document
+      .save()
+      .roundedRect(x, y, width, barHeight, barHeight / 2)
+      .clip()
+    canvas.fillBox({ x, y, width, height: barHeight }, restColor)
+    for (const { start, end } of spans) {
+      canvas.fillBox({ x: x + start * monthWidth, y, width: (end - start) * monthWidth, height: barHeight }, spanColor)
+    }
+    canvas.document.restore()
+
+    MONTH_NAMES.forEach((name, index) => {
+      const left = x + index * monthWidth
+      if (index > 0) canvas.fillBox({ x: left - 0.5, y, width: 1, height: barHeight }, COLORS.surface)
+      canvas.drawText(
+        name,
+        { ...TEXT.caption, size: 10, align: 'center' },
+        { x: left, y: y + barHeight + 1, width: monthWidth }
+      )
+    })
+  })
+}
+
+function createProhibitionBanner(canvas: Canvas, { value, detail }: Fact): Element {
+  const color = COLORS.surface
+  const text = createStack([
+    createText(canvas, value, { ...TEXT.title, color }),
+    detail && createText(canvas, detail, { ...TEXT.strong, color })
+  ])
+  const icon = centerVertically(createIcon(canvas, 'prohibited', color, 44))
+  const row = createRow([{ element: icon, width: 44 }, { element: text }], 12)
+  return createPanel(canvas, row, { fill: COLORS.error, padding: 14 })
+}

@@ -1,0 +1,120 @@
+import { describeLimit, getConfirmationReason } from '../regulations/describeLimit'
+import type { SpeciesLimit } from '../regulations/limits'
+import type { Canvas } from './Canvas'
+import { createBullet, createIllustration, createLinkButton, createWarning } from './components'
+import type { Chapter } from './drawDocument'
+import { createFigure, createGridRows, createRow, createStack, createText, measureStack, type Element } from './layout'
+import { createSharedFacts, createZoneCard } from './limitFacts'
+import { formatSpeciesName, getLimitAnchor } from './speciesIndex'
+import { COLORS, CONTENT_HEIGHT, CONTENT_WIDTH, GAP, TEXT } from './style'
+
+// A picture takes the height that the rules leave. Below the minimum it moves beside the title as a thumbnail.
+const PICTURE_MIN_HEIGHT = 76
+const PICTURE_MAX_HEIGHT = CONTENT_WIDTH / 2
+const THUMBNAIL_WIDTH = 96
+
+// Longer names wrap at the full title size.
+const SHORT_NAME_MAX_LENGTH = 24
+
+/** One page with every zone of one species or group. */
+export function createLimitPage(
+  canvas: Canvas,
+  limit: SpeciesLimit,
+  limits: SpeciesLimit[],
+  agencyName: string
+): Chapter {
+  const title = createLimitTitle(canvas, limit)
+  const body = createLimitBody(canvas, limit, limits, agencyName)
+  const source = createSourceNote(canvas, limit)
+  const getFreeHeight = (top: Element[]): number =>
+    CONTENT_HEIGHT - measureStack([...top, ...body, source], CONTENT_WIDTH)
+
+  const picture = createPicture(canvas, limit, getFreeHeight([title]) - GAP)
+  const titleWithThumbnail = addThumbnail(canvas, limit, title)
+  const top = picture ? [title, picture] : [getFreeHeight([titleWithThumbnail]) >= 0 ? titleWithThumbnail : title]
+  const bottomAlignedSource = createStack([createFigure(Math.max(getFreeHeight(top), 0)), source])
+
+  return { title: limit.name, anchor: getLimitAnchor(limit), elements: [...top, ...body, bottomAlignedSource] }
+}
+
+function createLimitTitle(canvas: Canvas, { name, rows }: SpeciesLimit): Element {
+  const style = name.length <= SHORT_NAME_MAX_LENGTH ? TEXT.title : { ...TEXT.title, size: 23 }
+  const zoneText = rows.length === 1 ? rows[0]?.zone : undefined
+
+  return createStack([
+    createText(canvas, name, style),
+    createText(canvas, zoneText ?? 'Check your zone below', { ...TEXT.strong, color: COLORS.link })
+  ])
+}
+
+function createLimitBody(canvas: Canvas, limit: SpeciesLimit, limits: SpeciesLimit[], agencyName: string): Element[] {
+  const { shared, variants } = describeLimit(limit.rows, agencyName)
+  const isMerged = variants.length === 0 && limit.rows.length > 1
+  const conflicts = joinDistinct(limit.rows.map(row => row.sources_differ))
+  const overlappingLimits = limits.filter(
+    other => other !== limit && other.species.some(species => limit.species.includes(species))
+  )
+
+  return [
+    ...createSharedFacts(canvas, shared.facts),
+    ...variants.map(variant => createZoneCard(canvas, variant)),
+    isMerged && createText(canvas, `The same in: ${shared.zones.join(', ')}.`, { ...TEXT.strong, color: COLORS.link }),
+    limit.members !== '' && createText(canvas, `Covers: ${limit.members}.`, TEXT.body),
+    shared.rules.length > 0 &&
+      createStack(
+        shared.rules.map(rule => createBullet(canvas, rule)),
+        3
+      ),
+    conflicts !== '' && createWarning(canvas, 'Sources differ', conflicts),
+    ...overlappingLimits.map(other =>
+      createLinkButton(canvas, `See also: ${other.name}`, { anchor: getLimitAnchor(other) })
+    )
+  ].filter(element => element !== false)
+}
+
+function createSourceNote(canvas: Canvas, { rows }: SpeciesLimit): Element {
+  const reasons = joinDistinct(rows.map(getConfirmationReason), ', ')
+  const credits = joinDistinct(
+    rows.map(row => row.credit),
+    '; '
+  )
+  const remarks = joinDistinct(rows.map(row => row.source_remarks))
+
+  return createStack(
+    [
+      reasons && createWarning(canvas, `Confirm with the agency: ${reasons}`),
+      createText(canvas, `Source: ${credits}. ${remarks}`.trim(), TEXT.caption)
+    ],
+    5
+  )
+}
+
+/** The species large, or a group's members in a captioned grid. Undefined when `freeHeight` is too small. */
+function createPicture(canvas: Canvas, limit: SpeciesLimit, freeHeight: number): Element | undefined {
+  const drawnSpecies = limit.species.filter(species => canvas.hasIllustration(species.id))
+  const [firstSpecies] = drawnSpecies
+  if (!firstSpecies || freeHeight < PICTURE_MIN_HEIGHT) return undefined
+  if (limit.species.length === 1)
+    return createIllustration(canvas, firstSpecies.id, Math.min(freeHeight, PICTURE_MAX_HEIGHT))
+
+  const grids = [2, 3, 4].map(columnCount => {
+    const cells = drawnSpecies.map(species =>
+      createStack([
+        createIllustration(canvas, species.id, PICTURE_MAX_HEIGHT / columnCount - GAP / 2),
+        createText(canvas, formatSpeciesName(species), { ...TEXT.caption, align: 'center' })
+      ])
+    )
+    return createStack(createGridRows(cells, columnCount), 2)
+  })
+  return grids.find(grid => grid.measure(CONTENT_WIDTH) <= freeHeight)
+}
+
+function addThumbnail(canvas: Canvas, { species: [species, ...others] }: SpeciesLimit, title: Element): Element {
+  if (!species || others.length > 0 || !canvas.hasIllustration(species.id)) return title
+  const thumbnail = createIllustration(canvas, species.id, THUMBNAIL_WIDTH / 2)
+  return createRow([{ element: title }, { element: thumbnail, width: THUMBNAIL_WIDTH }])
+}
+
+function joinDistinct(texts: (string | undefined)[], separator = ' '): string {
+  return [...new Set(texts.filter(Boolean))].join(separator)
+}

@@ -1,0 +1,83 @@
+import type { CatalogEntry } from '../catalog'
+import { ContentError } from '../ContentError'
+import type { GeneralRules } from '../regulations/generalRules'
+import { findPrimaryLimit, listSections, type SpeciesLimit } from '../regulations/limits'
+import type { Canvas } from './Canvas'
+import { createLinkButton } from './components'
+import { createCoverHeader } from './cover'
+import { COVER_ANCHOR, createCanvas, drawDocument, type Chapter } from './drawDocument'
+import { createGeneralChapters } from './generalChapters'
+import { centerVertically, createGridRows, createPanel, createText } from './layout'
+import { createLimitPage } from './limitPage'
+import {
+  createLimitTile,
+  createSpeciesIndex,
+  getLimitAnchor,
+  getSectionAnchor,
+  TILE_COLUMN_COUNT
+} from './speciesIndex'
+import { COLORS, TEXT } from './style'
+
+type RegulationsInput = {
+  entry: CatalogEntry
+  general: GeneralRules
+  limits: SpeciesLimit[]
+  illustrationDirectory: string
+}
+
+export async function typesetRegulations(
+  input: RegulationsInput
+): Promise<{ bytes: Uint8Array; speciesPages: Record<string, number> }> {
+  const { entry, general, limits, illustrationDirectory } = input
+  const canvas = createCanvas(entry, illustrationDirectory)
+  const agencyName = general.agency.shortName
+  const generalChapters = createGeneralChapters(
+    canvas,
+    entry,
+    general,
+    limits.flatMap(limit => limit.rows)
+  )
+
+  const bytes = await drawDocument(canvas, entry, [
+    createCover(canvas, input, generalChapters),
+    createSpeciesIndex(canvas, limits, agencyName),
+    ...limits.map(limit => createLimitPage(canvas, limit, limits, agencyName)),
+    ...generalChapters
+  ])
+
+  const speciesPages = limits.flatMap(limit =>
+    limit.species
+      .filter(species => findPrimaryLimit(limits, species) === limit)
+      .map(species => [species.id, canvas.getPageNumber(getLimitAnchor(limit))])
+  )
+  return { bytes, speciesPages: Object.fromEntries(speciesPages) }
+}
+
+function createCover(
+  canvas: Canvas,
+  { entry, general, limits }: RegulationsInput,
+  generalChapters: Chapter[]
+): Chapter {
+  const featuredTiles = general.featured.map(name => {
+    const limit = limits.find(candidate => candidate.name.toLowerCase() === name.toLowerCase())
+    if (!limit) throw new ContentError(`${entry.id}: general.yaml, key featured: "${name}" is not a name in limits.csv`)
+    return createLimitTile(canvas, { name, limit })
+  })
+  const sectionButtons = listSections(limits).map(section => {
+    const label = createText(canvas, section, { ...TEXT.strong, size: 13, color: COLORS.surface, align: 'center' })
+    const link = { anchor: getSectionAnchor(section) }
+    return createPanel(canvas, centerVertically(label, 34), { fill: COLORS.text, padding: 3, link })
+  })
+  const chapterButtons = generalChapters.map(({ title, anchor }) => createLinkButton(canvas, title, { anchor }))
+
+  return {
+    title: 'Contents',
+    anchor: COVER_ANCHOR,
+    elements: [
+      createCoverHeader(canvas, entry, `Saltwater limits · ${general.waters}`),
+      ...createGridRows(featuredTiles, TILE_COLUMN_COUNT),
+      ...createGridRows(sectionButtons, TILE_COLUMN_COUNT),
+      ...createGridRows(chapterButtons, 2)
+    ]
+  }
+}

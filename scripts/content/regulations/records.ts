@@ -1,0 +1,32 @@
+import { z } from 'zod'
+
+import type { Species } from '@/domain/species/species'
+
+import { readTable } from '../readTable'
+import {
+  createOptionalCell,
+  createSpeciesCell,
+  positiveNumberCell,
+  requiredTextCell,
+  sourceDateCell,
+  textCell
+} from './cells'
+
+const recordCellsSchema = z.object({
+  name: requiredTextCell,
+  weight_lb: positiveNumberCell,
+  length_in: createOptionalCell(positiveNumberCell),
+  girth_in: createOptionalCell(positiveNumberCell),
+  year: createOptionalCell(z.string().regex(/^\d{4}$/, 'expected a four-digit year')),
+  location: textCell,
+  note: textCell,
+  credit: requiredTextCell,
+  source_date: sourceDateCell,
+  source: requiredTextCell
+})
+
+export type RecordRow = z.infer<typeof recordCellsSchema> & { species_id: Species[] }
+
+export function loadRecords(filePath: string, speciesById: Map<string, Species>): RecordRow[] {
+  return readTable(filePath, recordCellsSchema.extend({ species_id: createSpeciesCell(speciesById) }))
+}
