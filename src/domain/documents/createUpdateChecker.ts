@@ -1,3 +1,4 @@
+import type { ContentClient } from '../ports/contentClient'
 import type { Clock, IdGenerator } from '../ports/device'
 import type { LibraryStore } from './createLibraryStore'
 import { manifestSchema, MAX_MANIFEST_BYTES, type ContentManifest } from './manifest'
@@ -14,8 +15,8 @@ export type CheckResult = 'accepted' | 'unreachable' | 'rejected' | 'unsaved'
 export type UpdateCheckerDependencies = {
   clock: Clock
   idGenerator: IdGenerator
-  resolveUrl: (relativeUrl: string) => string
-  fetchJson: (relativeUrl: string, maxBytes: number) => Promise<unknown>
+  contentClient: ContentClient
+  /** Not awaited, and must not reject. */
   onManifestAccepted: (manifest: ContentManifest) => Promise<void>
 }
 
@@ -27,7 +28,7 @@ export type UpdateChecker = {
 }
 
 export function createUpdateChecker(dependencies: UpdateCheckerDependencies, store: LibraryStore): UpdateChecker {
-  const { clock, idGenerator, resolveUrl, fetchJson, onManifestAccepted } = dependencies
+  const { clock, idGenerator, contentClient, onManifestAccepted } = dependencies
   let runningCheck: Promise<CheckResult> | null = null
 
   // Absolute, so that a check dated in the future by a wrong clock does not suppress the next ones.
@@ -43,7 +44,7 @@ export function createUpdateChecker(dependencies: UpdateCheckerDependencies, sto
   function parseManifest(json: unknown): ContentManifest | null {
     try {
       const manifest = manifestSchema.parse(json)
-      for (const { remoteUrl } of manifest.documents) resolveUrl(remoteUrl)
+      for (const { remoteUrl } of manifest.documents) contentClient.resolveUrl(remoteUrl)
       return manifest
     } catch {
       return null
@@ -56,7 +57,7 @@ export function createUpdateChecker(dependencies: UpdateCheckerDependencies, sto
 
     let json: unknown
     try {
-      json = await fetchJson('manifest.json', MAX_MANIFEST_BYTES)
+      json = await contentClient.fetchJson('manifest.json', MAX_MANIFEST_BYTES)
     } catch {
       return 'unreachable'
     }
@@ -67,8 +68,7 @@ export function createUpdateChecker(dependencies: UpdateCheckerDependencies, sto
 
     const lastCheck = { manifest, checkedAt: clock.getNow().toISOString() }
     await store.changeRecords(records => applyManifest(records, lastCheck, idGenerator.createId))
-    // The species and places refresh does not affect this result, and the next check repeats it.
-    onManifestAccepted(manifest).catch(() => {})
+    void onManifestAccepted(manifest)
     return 'accepted'
   }
 

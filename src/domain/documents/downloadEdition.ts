@@ -1,3 +1,4 @@
+import type { ContentClient } from '../ports/contentClient'
 import type { DownloadFailure, PendingDownload } from './libraryState'
 import type { DocumentFiles, DownloadTransport } from './ports'
 import { runTransfer } from './runTransfer'
@@ -11,7 +12,7 @@ const HTTP_RANGE_NOT_SATISFIABLE = 416
 export type DownloadDependencies = {
   documentFiles: DocumentFiles
   downloadTransport: DownloadTransport
-  resolveUrl: (relativeUrl: string) => string
+  contentClient: ContentClient
 }
 
 type DownloadOptions = { signal: AbortSignal; onProgress: (bytesWritten: number) => void }
@@ -36,7 +37,7 @@ export async function downloadEdition(
   download: PendingDownload,
   options: DownloadOptions
 ): Promise<DownloadOutcome> {
-  const { documentFiles: files, downloadTransport, resolveUrl } = dependencies
+  const { documentFiles: files, downloadTransport, contentClient } = dependencies
   const { edition, fileName, resumeData } = download
 
   async function restartDownload(): Promise<DownloadOutcome> {
@@ -58,7 +59,7 @@ export async function downloadEdition(
 
   const outcome = await runTransfer(
     downloadTransport,
-    { url: resolveUrl(edition.remoteUrl), fileName, resumeData, onProgress: options.onProgress },
+    { url: contentClient.resolveUrl(edition.remoteUrl), fileName, resumeData, onProgress: options.onProgress },
     { maxBytes: edition.sizeBytes, signal: options.signal }
   )
 

@@ -36,6 +36,9 @@ export type LibraryState = {
   isStale: boolean
 }
 
+/** The state without its progress, which changes too often for whole screens to follow. */
+export type LibrarySnapshot = Omit<LibraryState, 'bytesWritten'>
+
 export const INITIAL_LIBRARY_STATE: LibraryState = {
   loadStatus: 'loading',
   records: { lastCheck: null, selectedIds: [], savedDocuments: [], pendingDownloads: [] },

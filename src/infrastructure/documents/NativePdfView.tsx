@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef, type ReactElement } from 'react'
+import { useImperativeHandle, useRef, useState, type ReactElement } from 'react'
 import { ActivityIndicator } from 'react-native'
 import Pdf, { type PdfRef } from 'react-native-pdf'
 
@@ -21,6 +21,8 @@ export function NativePdfView({
   onError
 }: PdfViewProps): ReactElement {
   const pdfRef = useRef<PdfRef>(null)
+  // A new color would reload the document and lose the reader's page, as when dark mode ends at sunrise.
+  const [initialBackgroundColor] = useState(backgroundColor)
   useImperativeHandle(ref, () => ({ goToPage: pageNumber => pdfRef.current?.setPage(pageNumber) }))
 
   return (
@@ -33,7 +35,7 @@ export function NativePdfView({
       enableDoubleTapZoom
       trustAllCerts={false}
       // Applied to both the wrapper and the native view, so it takes no margin or padding.
-      style={{ flex: 1, backgroundColor }}
+      style={{ flex: 1, backgroundColor: initialBackgroundColor }}
       renderActivityIndicator={() => <ActivityIndicator />}
       onLoadComplete={pageCount => onPageChange(Math.min(initialPage, pageCount), pageCount)}
       onPageChanged={onPageChange}

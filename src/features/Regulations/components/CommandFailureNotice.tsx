@@ -1,0 +1,14 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import type { ReactElement } from 'react'
+
+import { Notice } from '@/components/Notice'
+
+export function CommandFailureNotice(): ReactElement {
+  return (
+    <Notice
+      tone="error"
+      icon={TriangleAlert}
+      message="That change couldn’t be saved. Free up some space on your phone and try again."
+    />
+  )
+}

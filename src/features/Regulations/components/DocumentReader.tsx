@@ -1,0 +1,103 @@
+import ExternalLink from 'lucide-react-native/icons/external-link'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import { useRef, useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Button } from '@/components/Button'
+import { IconButton } from '@/components/IconButton'
+import { LoadingView } from '@/components/LoadingView'
+import { Notice } from '@/components/Notice'
+import { StackHeader } from '@/components/ScreenHeader'
+import type { PdfViewHandle } from '@/contexts/documentServices'
+import { useServices } from '@/contexts/services'
+import { isAllowedLink } from '@/domain/documents/isAllowedLink'
+import type { SavedDocument } from '@/domain/documents/libraryState'
+import { getLastKnownPage } from '@/domain/documents/pageNumbers'
+import type { DocumentSummary } from '@/domain/documents/summarizeLibrary'
+import { useColors } from '@/hooks/useTheme'
+
+import { formatDate, getDocumentName, ORIGIN_LABELS } from '../documentText'
+import { useIsFileVerified } from '../hooks/useIsFileVerified'
+import { EditionNotice } from './EditionNotice'
+import { PageBar, type PagePosition } from './PageBar'
+import { StaleNotice } from './StaleNotice'
+import { UnreadableDocumentView } from './UnreadableDocumentView'
+
+type DocumentReaderProps = { summary: DocumentSummary; saved: SavedDocument; requestedPage: number }
+
+/** Shows one file from one starting page. Remount it when either changes. */
+export function DocumentReader({ summary, saved, requestedPage }: DocumentReaderProps): ReactElement {
+  const { PdfView, externalLinks } = useServices()
+  const colors = useColors()
+  const { edition, fileName } = saved
+  const isVerified = useIsFileVerified(saved)
+  const pdfRef = useRef<PdfViewHandle>(null)
+  const [position, setPosition] = useState<PagePosition | null>(null)
+  const [hasRenderFailed, setHasRenderFailed] = useState(false)
+  const [hasLinkFailed, setHasLinkFailed] = useState(false)
+  // iOS raises an exception for a page past the end, so a page not known to exist waits for the page count.
+  const [initialPage] = useState(Math.min(requestedPage, getLastKnownPage(edition)))
+  const isUnreadable = isVerified === false || hasRenderFailed
+
+  function handlePageChange(pageNumber: number, pageCount: number): void {
+    setPosition({ pageNumber, pageCount })
+    if (!position && requestedPage > initialPage) pdfRef.current?.goToPage(Math.min(requestedPage, pageCount))
+  }
+
+  function openLink(url: string): void {
+    setHasLinkFailed(!isAllowedLink(url))
+    if (isAllowedLink(url)) externalLinks.openUrl(url).catch(() => setHasLinkFailed(true))
+  }
+
+  return (
+    <>
+      <StackHeader
+        title={getDocumentName(edition)}
+        subtitle={`${ORIGIN_LABELS[edition.origin]} · ${formatDate(edition.editionDate)} edition`}
+        accessory={
+          <IconButton
+            icon={ExternalLink}
+            label="Open the agency’s website"
+            onPress={() => openLink(edition.sourceUrl)}
+          />
+        }
+      />
+      {!isUnreadable && <EditionNotice summary={summary} style={styles.notice} />}
+      {!isUnreadable && <StaleNotice style={styles.notice} />}
+      {hasLinkFailed && (
+        <Notice
+          tone="error"
+          icon={TriangleAlert}
+          message="That link can’t be opened on this phone."
+          action={<Button variant="link" label="Dismiss" onPress={() => setHasLinkFailed(false)} />}
+          style={styles.notice}
+        />
+      )}
+      <View style={styles.page}>
+        {isVerified === null && <LoadingView message="Opening…" />}
+        {isUnreadable && <UnreadableDocumentView summary={summary} />}
+        {isVerified && !hasRenderFailed && (
+          <PdfView
+            ref={pdfRef}
+            fileName={fileName}
+            initialPage={initialPage}
+            backgroundColor={colors.border}
+            onPageChange={handlePageChange}
+            onLinkPress={openLink}
+            onError={() => setHasRenderFailed(true)}
+          />
+        )}
+      </View>
+      <PageBar
+        position={position}
+        hasControls={!isUnreadable}
+        onSelectPage={pageNumber => pdfRef.current?.goToPage(pageNumber)}
+      />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: 0 },
+  page: { flex: 1 }
+})
