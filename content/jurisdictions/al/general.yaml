@@ -1,7 +1,6 @@
 agency:
   name: Alabama Department of Conservation and Natural Resources, Marine Resources Division
-  shortName: Alabama Marine Resources
-waters: State waters
+  shortName: Alabama DCNR
 featured: [Red drum, Spotted seatrout, Flounder, Red snapper, Sheepshead, King mackerel]
 boundary:
   line: 3 or 9 nautical miles
@@ -28,10 +27,10 @@ topics:
       - name: Sharks
         text: Use inline, non-stainless circle hooks.
       - name: Descending device
-        text: 'State rule not confirmed: check Alabama Marine Resources.'
+        text: 'State rule not confirmed: check Alabama DCNR.'
   - title: Landing whole
     items:
-      - text: 'Rule not confirmed: check Alabama Marine Resources.'
+      - text: 'Rule not confirmed: check Alabama DCNR.'
   - title: Closed areas
     items:
       - text:

@@ -1,8 +1,7 @@
 agency:
   name: NOAA Fisheries and the Gulf Council
   shortName: NOAA Fisheries
-waters: Gulf federal waters
-featured: [Red snapper, Gag, Red grouper, Greater amberjack, Gray triggerfish, King mackerel]
+featured: [Red snapper, Gag, Red grouper, Cobia, Gray triggerfish, King mackerel]
 boundary:
   line: State line
   paragraphs:

@@ -1,7 +1,6 @@
 agency:
   name: Florida Fish and Wildlife Conservation Commission
   shortName: FWC
-waters: Gulf state waters
 featured: [Red drum, Spotted seatrout, Snook, Red snapper, Gag, Gray snapper]
 boundary:
   line: 9 nautical miles
@@ -15,18 +14,18 @@ zones:
   - title: Snook, red drum and seatrout zones
     items:
       - name: Panhandle
-        text: From the Alabama line to 84°20.800′ W, near Alligator Point. Ochlockonee Bay and River are not included.
+        text: From the Alabama line to 84°20.800' W, near Alligator Point. Ochlockonee Bay and River are not included.
       - name: Big Bend
         text:
-          On to Fred Howard Park (28°09.350′ N), near the Pasco–Pinellas line. Includes Ochlockonee Bay and the
+          On to Fred Howard Park (28°09.350' N), near the Pasco–Pinellas line. Includes Ochlockonee Bay and the
           Ochlockonee, Withlacoochee and Anclote rivers.
       - name: Tampa Bay
         text: On to State Road 64 in Manatee County. Includes the Alafia, Braden, Hillsborough and Manatee rivers.
       - name: Sarasota Bay
-        text: On to 27°04.727′ N, near Venice Municipal Airport. Includes Palma Sola Bay.
+        text: On to 27°04.727' N, near Venice Municipal Airport. Includes Palma Sola Bay.
       - name: Charlotte Harbor
         text:
-          On to 26°15.227′ N, near Vanderbilt Beach Road in Collier County. Includes the Caloosahatchee, Myakka and
+          On to 26°15.227' N, near Vanderbilt Beach Road in Collier County. Includes the Caloosahatchee, Myakka and
           Peace rivers, but not Lake Okeechobee.
       - name: Southwest
         text: On through the Keys to the Monroe–Miami-Dade line. Includes Everglades National Park.
@@ -43,14 +42,14 @@ zones:
     items:
       - name: Special Permit Zone
         text:
-          State and federal water south of 25°09′ N (just below Cape Sable) on the Gulf side and south of Cape Florida
-          (25°40′ N) on the Atlantic side, and Biscayne Bay south of the Rickenbacker Causeway.
+          State and federal water south of 25°09' N (just below Cape Sable) on the Gulf side and south of Cape Florida
+          (25°40' N) on the Atlantic side, and Biscayne Bay south of the Rickenbacker Causeway.
       - name: Outside Special Permit Zone
         text: Everywhere else.
   - title: Hogfish zones
     items:
       - text:
-          Cape Sable (25°09′ N in the federal code) divides the northern zone from the southern zone, which includes the
+          Cape Sable (25°09' N in the federal code) divides the northern zone from the southern zone, which includes the
           Keys.
   - title: Barracuda zones
     items:

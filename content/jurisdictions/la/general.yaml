@@ -1,7 +1,6 @@
 agency:
   name: Louisiana Department of Wildlife and Fisheries
   shortName: LDWF
-waters: State waters
 featured: [Red drum, Spotted seatrout, Southern flounder, Red snapper, Black drum, Cobia]
 boundary:
   line: 3 or 9 nautical miles

@@ -1,7 +1,6 @@
 agency:
   name: Mississippi Department of Marine Resources
   shortName: MDMR
-waters: State waters
 featured: [Red drum, Spotted seatrout, Flounder, Red snapper, Sheepshead, Tripletail]
 boundary:
   line: 3 or 9 nautical miles

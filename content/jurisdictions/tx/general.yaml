@@ -1,7 +1,6 @@
 agency:
   name: Texas Parks and Wildlife Department
   shortName: TPWD
-waters: State waters
 featured: [Red drum, Spotted seatrout, Flounder, Red snapper, Black drum, Sheepshead]
 boundary:
   line: 9 nautical miles

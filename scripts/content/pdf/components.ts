@@ -1,7 +1,7 @@
 import type { RuleItem } from '../regulations/generalRules'
 import type { Canvas, LinkTarget } from './Canvas'
 import { centerVertically, createFigure, createPanel, createRow, createStack, createText, type Element } from './layout'
-import { COLORS, TEXT, type TextStyle } from './style'
+import { COLORS, GAP, TEXT, type TextStyle } from './style'
 
 // Stroked paths on a 24-point grid.
 const ICON_PATHS = {
@@ -54,7 +54,7 @@ export function createWarning(canvas: Canvas, title: string, text?: string): Ele
     6
   )
   const body = text && createText(canvas, text, { ...TEXT.secondary, color })
-  return createPanel(canvas, createStack([heading, body], 2), { fill: COLORS.warningTint, padding: 8 })
+  return createPanel(canvas, createStack([heading, body], 2), { fill: COLORS.warningTint })
 }
 
 export function createLinkButton(canvas: Canvas, label: string, link: LinkTarget, detail?: string): Element {
@@ -64,7 +64,20 @@ export function createLinkButton(canvas: Canvas, label: string, link: LinkTarget
   ])
   const icon = createIcon(canvas, 'url' in link ? 'external' : 'chevron', COLORS.link, 14)
   const row = createRow([{ element: centerVertically(text, 28) }, { element: centerVertically(icon), width: 14 }], 2)
-  return createPanel(canvas, row, { fill: COLORS.shallows, padding: 8, link })
+  return createPanel(canvas, row, { fill: COLORS.shallows, link })
+}
+
+/** A line of link text, whose touch area reaches beyond it. */
+export function createTextLink(canvas: Canvas, label: string, style: TextStyle, link: LinkTarget): Element {
+  const text = createText(canvas, `${label} ›`, { ...style, font: 'semibold', color: COLORS.link })
+
+  return {
+    measure: text.measure,
+    draw(box) {
+      text.draw(box)
+      canvas.addLink({ ...box, y: box.y - GAP, height: box.height + 2 * GAP }, link)
+    }
+  }
 }
 
 export function createWebLink(canvas: Canvas, label: string, url: string): Element {

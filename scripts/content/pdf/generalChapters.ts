@@ -9,6 +9,14 @@ import { createBoundaryDiagram, createZoneMap } from './maps'
 import { createMeasuringDiagrams } from './measuringDiagrams'
 import { TEXT } from './style'
 
+export const GENERAL_ANCHORS = {
+  boundary: 'boundary',
+  zones: 'zones',
+  topics: 'topics',
+  measuring: 'measuring',
+  sources: 'sources'
+} as const
+
 const READING_GUIDE = [
   {
     name: 'Slot size',
@@ -17,7 +25,7 @@ const READING_GUIDE = [
   { name: 'Aggregate', text: 'One daily limit that several species share. Each species’ own bag applies as well.' },
   {
     name: 'Season bar',
-    text: 'Green months are open, and dark red ones are closed. The dates above the bar are the rule.'
+    text: 'Pale green is open, and dark red is closed. The dates above the bar are the rule.'
   },
   {
     name: 'Not confirmed',
@@ -33,8 +41,8 @@ export function createGeneralChapters(
   general: GeneralRules,
   rows: LimitRow[]
 ): Chapter[] {
-  function createChapter(title: string, elements: Element[]): Chapter {
-    return { title, anchor: `chapter:${title}`, elements: [createTitle(canvas, title), ...elements] }
+  function createChapter(anchor: string, title: string, elements: Element[]): Chapter {
+    return { title, anchor, elements: [createTitle(canvas, title), ...elements] }
   }
 
   function createTopics(topics: GeneralRules['topics']): Element[] {
@@ -44,22 +52,29 @@ export function createGeneralChapters(
     ])
   }
 
+  const zoneElements = [
+    ...(general.zoneMap ? [createZoneMap(canvas, general.zoneMap)] : []),
+    ...createTopics(general.zones)
+  ]
   const credits = new Set([...rows.map(row => row.credit).sort(), ...general.credits])
 
   return [
-    createChapter('Where these rules apply', [
+    createChapter(GENERAL_ANCHORS.boundary, 'Where these rules apply', [
       createBoundaryDiagram(canvas, entry.jurisdictionId, general),
-      ...general.boundary.paragraphs.map(text => createText(canvas, text, TEXT.body)),
-      ...(general.zoneMap ? [createZoneMap(canvas, general.zoneMap)] : []),
-      ...createTopics(general.zones)
+      ...general.boundary.paragraphs.map(text => createText(canvas, text, TEXT.body))
     ]),
-    createChapter('Licenses, gear and landing', createTopics(general.topics)),
-    createChapter('How to measure', [
+    ...(zoneElements.length > 0 ? [createChapter(GENERAL_ANCHORS.zones, 'Zones', zoneElements)] : []),
+    createChapter(GENERAL_ANCHORS.topics, 'Licenses, gear and landing', createTopics(general.topics)),
+    createChapter(GENERAL_ANCHORS.measuring, 'How to measure', [
       ...general.measuring.map(item => createRuleItem(canvas, item)),
       ...createMeasuringDiagrams(canvas, rows)
     ]),
-    createChapter('Official links and sources', [
-      createText(canvas, [`The authority is ${general.agency.name}.`, general.legalText].join(' ').trim(), TEXT.body),
+    createChapter(GENERAL_ANCHORS.sources, 'Official links and sources', [
+      createText(
+        canvas,
+        [`Who sets the rules: ${general.agency.name}.`, general.legalText].join(' ').trim(),
+        TEXT.body
+      ),
       createWebLink(canvas, 'Official regulations', entry.sourceUrl),
       ...general.links.map(({ label, url }) => createWebLink(canvas, label, url)),
       createWarning(

@@ -92,7 +92,7 @@ export function centerVertically(element: Element, minimumHeight = 0): Element {
 }
 
 export function createPanel(canvas: Canvas, child: Element, options: PanelOptions): Element {
-  const { fill, stroke, padding = 10, link } = options
+  const { fill, stroke, padding = GAP, link } = options
 
   return {
     measure: width => child.measure(width - 2 * padding) + 2 * padding,

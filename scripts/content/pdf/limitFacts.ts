@@ -5,7 +5,7 @@ import { createBullet, createIcon } from './components'
 import { centerVertically, createFigure, createPanel, createRow, createStack, createText, type Element } from './layout'
 import { COLORS, TEXT, type TextStyle } from './style'
 
-// Values up to this length fit a half-width tile as a large figure.
+// Values up to these lengths fit one line of a half-width tile, as a large figure and as a short text.
 const FIGURE_MAX_LENGTH = 8
 const SHORT_TEXT_MAX_LENGTH = 13
 
@@ -16,11 +16,16 @@ export function createSharedFacts(canvas: Canvas, facts: Fact[]): Element[] {
   const prohibition = facts.find(fact => fact.kind === 'prohibition')
   if (prohibition) return [createProhibitionBanner(canvas, prohibition)]
 
-  const tileFacts = facts.filter(fact => fact.kind === 'size' || fact.kind === 'bag')
+  const quantityFacts = facts.filter(fact => fact.kind === 'bag' || fact.kind === 'vessel')
+  const bag = quantityFacts.find(fact => fact.kind === 'bag')
+  // Where only the vessel limit is stated, it is the number that the angler needs.
+  const quantity = bag?.isUnconfirmed ? quantityFacts.at(-1) : bag
+  const tileFacts = facts.filter(fact => fact.kind === 'size' || fact === quantity)
   const lines = facts.filter(fact => !tileFacts.includes(fact)).map(fact => createFactLine(canvas, fact, TEXT.value))
 
   return [
-    tileFacts.length > 0 && createRow(tileFacts.map(fact => ({ element: createFactTile(canvas, fact) }))),
+    tileFacts.length > 0 &&
+      createRow(tileFacts.map(fact => ({ element: createFactTile(canvas, fact, tileFacts.length === 1) }))),
     lines.length > 0 && createPanel(canvas, createStack(lines, 5), { fill: COLORS.background })
   ].filter(element => element !== false)
 }
@@ -34,7 +39,7 @@ export function createZoneCard(canvas: Canvas, { zones, facts, rules }: ZoneLimi
     ],
     2
   )
-  return createPanel(canvas, content, { stroke: COLORS.nightCoast, padding: 8 })
+  return createPanel(canvas, content, { stroke: COLORS.nightCoast })
 }
 
 function getValueColor({ kind, value, isUnconfirmed }: Fact): string {
@@ -42,27 +47,37 @@ function getValueColor({ kind, value, isUnconfirmed }: Fact): string {
   return kind === 'prohibition' || (kind === 'season' && value.startsWith('Closed')) ? COLORS.error : COLORS.text
 }
 
-function createFactTile(canvas: Canvas, fact: Fact): Element {
+function createFactTile(canvas: Canvas, fact: Fact, isFullWidth: boolean): Element {
   const { length } = fact.value
-  const shortStyle = length <= FIGURE_MAX_LENGTH ? TEXT.figure : { ...TEXT.figure, size: 24 }
+  const shortStyle = length <= FIGURE_MAX_LENGTH && /^\d/.test(fact.value) ? TEXT.figure : { ...TEXT.figure, size: 24 }
   const style = length <= SHORT_TEXT_MAX_LENGTH ? shortStyle : TEXT.value
-  const content = createStack([
-    createText(canvas, fact.label, TEXT.label),
-    createText(canvas, fact.value, { ...style, color: getValueColor(fact) }),
-    fact.detail && createText(canvas, fact.detail, { ...TEXT.secondary, color: COLORS.text })
-  ])
-  return createPanel(canvas, content, { fill: fact.isUnconfirmed ? COLORS.warningTint : COLORS.shallows })
+  const value = createText(canvas, fact.value, { ...style, color: getValueColor(fact) })
+  if (fact.isUnconfirmed) return createPanel(canvas, centerVertically(value), { fill: COLORS.warningTint })
+
+  const label = createText(canvas, fact.label, TEXT.label)
+  const detail = fact.detail && createText(canvas, fact.detail, { ...TEXT.secondary, color: COLORS.text })
+  const content = isFullWidth
+    ? createRow([
+        { element: centerVertically(createStack([label, detail])), width: 2 * LABEL_WIDTH },
+        { element: value }
+      ])
+    : createStack([label, value, detail])
+
+  return createPanel(canvas, content, { fill: COLORS.shallows })
 }
 
 function createFactLine(canvas: Canvas, fact: Fact, style: TextStyle): Element {
+  if (fact.isUnconfirmed) return createText(canvas, fact.value, { ...TEXT.strong, color: COLORS.warning })
+
   const season = fact.kind === 'season' ? parseSeason(fact.value) : undefined
   // Aligns the label's baseline with the value's.
   const label = createStack([createFigure(style.size - TEXT.label.size), createText(canvas, fact.label, TEXT.label)])
-  const text = [fact.value, fact.detail].filter(Boolean).join(' ')
+  // One date range a line, so that no range is split.
+  const text = season ? fact.value.replaceAll(' and ', ' and\n') : [fact.value, fact.detail].join(' ').trim()
   const value = createText(canvas, text, { ...style, color: getValueColor(fact) })
   const line = createRow([{ element: label, width: LABEL_WIDTH }, { element: value }], 4)
 
-  return createStack([line, season && createSeasonCalendar(canvas, season)], 4)
+  return createStack([line, season && createSeasonCalendar(canvas, season)], 3)
 }
 
 /** Twelve months in a bar: pale where the season is open, dark where it is closed. */

@@ -1,8 +1,10 @@
 import { describeLimit, getConfirmationReason } from '../regulations/describeLimit'
+import type { GeneralRules } from '../regulations/generalRules'
 import type { SpeciesLimit } from '../regulations/limits'
 import type { Canvas } from './Canvas'
-import { createBullet, createIllustration, createLinkButton, createWarning } from './components'
+import { createBullet, createIllustration, createTextLink, createWarning } from './components'
 import type { Chapter } from './drawDocument'
+import { GENERAL_ANCHORS } from './generalChapters'
 import { createFigure, createGridRows, createRow, createStack, createText, measureStack, type Element } from './layout'
 import { createSharedFacts, createZoneCard } from './limitFacts'
 import { formatSpeciesName, getLimitAnchor } from './speciesIndex'
@@ -13,6 +15,8 @@ const PICTURE_MIN_HEIGHT = 76
 const PICTURE_MAX_HEIGHT = CONTENT_WIDTH / 2
 const THUMBNAIL_WIDTH = 96
 
+const MEMBER_COLUMN_COUNT = 3
+
 // Longer names wrap at the full title size.
 const SHORT_NAME_MAX_LENGTH = 24
 
@@ -21,10 +25,10 @@ export function createLimitPage(
   canvas: Canvas,
   limit: SpeciesLimit,
   limits: SpeciesLimit[],
-  agencyName: string
+  general: GeneralRules
 ): Chapter {
-  const title = createLimitTitle(canvas, limit)
-  const body = createLimitBody(canvas, limit, limits, agencyName)
+  const title = createLimitTitle(canvas, limit, general)
+  const body = createLimitBody(canvas, limit, limits, general.agency.shortName)
   const source = createSourceNote(canvas, limit)
   const getFreeHeight = (top: Element[]): number =>
     CONTENT_HEIGHT - measureStack([...top, ...body, source], CONTENT_WIDTH)
@@ -37,14 +41,15 @@ export function createLimitPage(
   return { title: limit.name, anchor: getLimitAnchor(limit), elements: [...top, ...body, bottomAlignedSource] }
 }
 
-function createLimitTitle(canvas: Canvas, { name, rows }: SpeciesLimit): Element {
+function createLimitTitle(canvas: Canvas, { name, rows }: SpeciesLimit, general: GeneralRules): Element {
   const style = name.length <= SHORT_NAME_MAX_LENGTH ? TEXT.title : { ...TEXT.title, size: 23 }
   const zoneText = rows.length === 1 ? rows[0]?.zone : undefined
+  const subtitle =
+    !zoneText && general.zones.length > 0
+      ? createTextLink(canvas, 'Varies by zone: see the zones', TEXT.strong, { anchor: GENERAL_ANCHORS.zones })
+      : createText(canvas, zoneText ?? 'Find your rule below', { ...TEXT.strong, color: COLORS.secondaryText })
 
-  return createStack([
-    createText(canvas, name, style),
-    createText(canvas, zoneText ?? 'Check your zone below', { ...TEXT.strong, color: COLORS.link })
-  ])
+  return createStack([createText(canvas, name, style), subtitle])
 }
 
 function createLimitBody(canvas: Canvas, limit: SpeciesLimit, limits: SpeciesLimit[], agencyName: string): Element[] {
@@ -59,7 +64,7 @@ function createLimitBody(canvas: Canvas, limit: SpeciesLimit, limits: SpeciesLim
     ...createSharedFacts(canvas, shared.facts),
     ...variants.map(variant => createZoneCard(canvas, variant)),
     isMerged && createText(canvas, `The same in: ${shared.zones.join(', ')}.`, { ...TEXT.strong, color: COLORS.link }),
-    limit.members !== '' && createText(canvas, `Covers: ${limit.members}.`, TEXT.body),
+    limit.members.length > 0 && createMemberList(canvas, limit.members),
     shared.rules.length > 0 &&
       createStack(
         shared.rules.map(rule => createBullet(canvas, rule)),
@@ -67,9 +72,19 @@ function createLimitBody(canvas: Canvas, limit: SpeciesLimit, limits: SpeciesLim
       ),
     conflicts !== '' && createWarning(canvas, 'Sources differ', conflicts),
     ...overlappingLimits.map(other =>
-      createLinkButton(canvas, `See also: ${other.name}`, { anchor: getLimitAnchor(other) })
+      createTextLink(canvas, `See also: ${other.name}`, TEXT.strong, { anchor: getLimitAnchor(other) })
     )
   ].filter(element => element !== false)
+}
+
+/** Columns read from top to bottom, so that an alphabetical list is quick to scan. */
+function createMemberList(canvas: Canvas, members: string[]): Element {
+  const rowCount = Math.ceil(members.length / MEMBER_COLUMN_COUNT)
+  const columns = Array.from({ length: MEMBER_COLUMN_COUNT }, (_, index) => {
+    const names = members.slice(index * rowCount, (index + 1) * rowCount)
+    return { element: createText(canvas, names.join('\n'), { ...TEXT.body, size: 12 }) }
+  })
+  return createStack([createText(canvas, 'Applies to', TEXT.label), createRow(columns, 2)], 2)
 }
 
 function createSourceNote(canvas: Canvas, { rows }: SpeciesLimit): Element {
@@ -83,9 +98,12 @@ function createSourceNote(canvas: Canvas, { rows }: SpeciesLimit): Element {
   return createStack(
     [
       reasons && createWarning(canvas, `Confirm with the agency: ${reasons}`),
-      createText(canvas, `Source: ${credits}. ${remarks}`.trim(), TEXT.caption)
+      createText(canvas, `Source: ${credits}. ${remarks}`.trim(), TEXT.caption),
+      createTextLink(canvas, 'License, gear and landing rules apply too', TEXT.label, {
+        anchor: GENERAL_ANCHORS.topics
+      })
     ],
-    5
+    3
   )
 }
 
@@ -94,17 +112,18 @@ function createPicture(canvas: Canvas, limit: SpeciesLimit, freeHeight: number):
   const drawnSpecies = limit.species.filter(species => canvas.hasIllustration(species.id))
   const [firstSpecies] = drawnSpecies
   if (!firstSpecies || freeHeight < PICTURE_MIN_HEIGHT) return undefined
-  if (limit.species.length === 1)
+  // A group such as "Coney and graysby" needs a caption even with one drawing.
+  if (limit.species.length === 1 && !limit.name.includes(' and '))
     return createIllustration(canvas, firstSpecies.id, Math.min(freeHeight, PICTURE_MAX_HEIGHT))
 
-  const grids = [2, 3, 4].map(columnCount => {
+  const grids = [2, 3, 4].map(maxColumnCount => {
     const cells = drawnSpecies.map(species =>
       createStack([
-        createIllustration(canvas, species.id, PICTURE_MAX_HEIGHT / columnCount - GAP / 2),
+        createIllustration(canvas, species.id, PICTURE_MAX_HEIGHT / maxColumnCount - GAP / 2),
         createText(canvas, formatSpeciesName(species), { ...TEXT.caption, align: 'center' })
       ])
     )
-    return createStack(createGridRows(cells, columnCount), 2)
+    return createStack(createGridRows(cells, Math.min(maxColumnCount, cells.length)), 2)
   })
   return grids.find(grid => grid.measure(CONTENT_WIDTH) <= freeHeight)
 }

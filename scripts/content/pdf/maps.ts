@@ -8,7 +8,7 @@ import type { Box, Canvas } from './Canvas'
 import { createFigure, type Element } from './layout'
 import { COLORS, RADIUS, TEXT } from './style'
 
-const GULF_BOUNDS = { west: -107.5, east: -79, north: 37, south: 23.2 }
+const GULF_BOUNDS = { west: -100, east: -79, north: 32.6, south: 24.3 }
 
 const NEIGHBOR_NAMES = ['Mexico', 'Cuba', 'Bahamas']
 
@@ -56,14 +56,14 @@ export function drawCoverMap(canvas: Canvas, jurisdictionId: JurisdictionId, box
 
   document.save().rect(box.x, box.y, box.width, box.height).clip()
   canvas.fillBox(box, jurisdictionId === 'FED' ? COLORS.link : COLORS.text)
-  canvas.strokePath(landPath, COLORS.nightShallows, 7)
+  canvas.strokePath(landPath, COLORS.nightShallows, 9)
   document.path(landPath).lineWidth(0.4).fillAndStroke(COLORS.nightLand, COLORS.nightCoast)
   if (state.length > 0) document.path(getLandPath(projection, state)).fill(COLORS.accent)
   document.restore()
 }
 
 export function createZoneMap(canvas: Canvas, { bounds, dividers, labels }: ZoneMap): Element {
-  return createFigure(310, box => {
+  return createFigure(300, box => {
     const { document } = canvas
     const projection = createProjection(bounds, box)
     const project = (position: [number, number]): number[] => (projection(position) ?? []).map(Math.round)

@@ -59,7 +59,7 @@ export function createMeasuringDiagrams(canvas: Canvas, rows: LimitRow[]): Eleme
       ])
       const figure = centerVertically(createDiagramFigure(canvas, DIAGRAMS[lengthType]))
       const row = createRow([{ element: figure, width: DIAGRAM_WIDTH }, { element: centerVertically(text) }], 12)
-      return createPanel(canvas, row, { fill: COLORS.shallows, padding: 8 })
+      return createPanel(canvas, row, { fill: COLORS.shallows })
     })
 }
 

@@ -38,7 +38,7 @@ export function createLimitTile(canvas: Canvas, { name, limit, species = limit.s
   const hasPicture = species && canvas.hasIllustration(species.id)
   const content = createStack([
     hasPicture && createIllustration(canvas, species.id, TILE_PICTURE_HEIGHT),
-    createText(canvas, name, { ...TEXT.strong, size: 12.5, align: 'center' }),
+    createText(canvas, name, { ...TEXT.strong, size: 12, align: 'center' }),
     isProhibited(limit) && createText(canvas, 'Prohibited', { ...TEXT.label, color: COLORS.error, align: 'center' })
   ])
   const link = { anchor: getLimitAnchor(limit) }
@@ -46,7 +46,7 @@ export function createLimitTile(canvas: Canvas, { name, limit, species = limit.s
 
   return createPanel(canvas, hasPicture ? content : centerVertically(content, TILE_PICTURE_HEIGHT), {
     stroke,
-    padding: 5,
+    padding: 4,
     link
   })
 }

@@ -6,7 +6,7 @@ import type { Canvas } from './Canvas'
 import { createLinkButton } from './components'
 import { createCoverHeader } from './cover'
 import { COVER_ANCHOR, createCanvas, drawDocument, type Chapter } from './drawDocument'
-import { createGeneralChapters } from './generalChapters'
+import { createGeneralChapters, GENERAL_ANCHORS } from './generalChapters'
 import { centerVertically, createGridRows, createPanel, createText } from './layout'
 import { createLimitPage } from './limitPage'
 import {
@@ -17,6 +17,13 @@ import {
   TILE_COLUMN_COUNT
 } from './speciesIndex'
 import { COLORS, TEXT } from './style'
+
+const COVER_LINKS = [
+  { label: 'Where rules apply', anchor: GENERAL_ANCHORS.boundary },
+  { label: 'Licenses and gear', anchor: GENERAL_ANCHORS.topics },
+  { label: 'How to measure', anchor: GENERAL_ANCHORS.measuring },
+  { label: 'Official links', anchor: GENERAL_ANCHORS.sources }
+]
 
 type RegulationsInput = {
   entry: CatalogEntry
@@ -30,7 +37,7 @@ export async function typesetRegulations(
 ): Promise<{ bytes: Uint8Array; speciesPages: Record<string, number> }> {
   const { entry, general, limits, illustrationDirectory } = input
   const canvas = createCanvas(entry, illustrationDirectory)
-  const agencyName = general.agency.shortName
+
   const generalChapters = createGeneralChapters(
     canvas,
     entry,
@@ -39,9 +46,9 @@ export async function typesetRegulations(
   )
 
   const bytes = await drawDocument(canvas, entry, [
-    createCover(canvas, input, generalChapters),
-    createSpeciesIndex(canvas, limits, agencyName),
-    ...limits.map(limit => createLimitPage(canvas, limit, limits, agencyName)),
+    createCover(canvas, input),
+    createSpeciesIndex(canvas, limits, general.agency.shortName),
+    ...limits.map(limit => createLimitPage(canvas, limit, limits, general)),
     ...generalChapters
   ])
 
@@ -53,28 +60,24 @@ export async function typesetRegulations(
   return { bytes, speciesPages: Object.fromEntries(speciesPages) }
 }
 
-function createCover(
-  canvas: Canvas,
-  { entry, general, limits }: RegulationsInput,
-  generalChapters: Chapter[]
-): Chapter {
+function createCover(canvas: Canvas, { entry, general, limits }: RegulationsInput): Chapter {
   const featuredTiles = general.featured.map(name => {
     const limit = limits.find(candidate => candidate.name.toLowerCase() === name.toLowerCase())
     if (!limit) throw new ContentError(`${entry.id}: general.yaml, key featured: "${name}" is not a name in limits.csv`)
     return createLimitTile(canvas, { name, limit })
   })
   const sectionButtons = listSections(limits).map(section => {
-    const label = createText(canvas, section, { ...TEXT.strong, size: 13, color: COLORS.surface, align: 'center' })
+    const label = createText(canvas, section, { ...TEXT.strong, size: 12.5, color: COLORS.surface, align: 'center' })
     const link = { anchor: getSectionAnchor(section) }
-    return createPanel(canvas, centerVertically(label, 34), { fill: COLORS.text, padding: 3, link })
+    return createPanel(canvas, centerVertically(label, 32), { fill: COLORS.text, padding: 4, link })
   })
-  const chapterButtons = generalChapters.map(({ title, anchor }) => createLinkButton(canvas, title, { anchor }))
+  const chapterButtons = COVER_LINKS.map(({ label, anchor }) => createLinkButton(canvas, label, { anchor }))
 
   return {
     title: 'Contents',
     anchor: COVER_ANCHOR,
     elements: [
-      createCoverHeader(canvas, entry, `Saltwater limits · ${general.waters}`),
+      createCoverHeader(canvas, entry, 'Gulf saltwater limits'),
       ...createGridRows(featuredTiles, TILE_COLUMN_COUNT),
       ...createGridRows(sectionButtons, TILE_COLUMN_COUNT),
       ...createGridRows(chapterButtons, 2)

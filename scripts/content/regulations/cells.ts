@@ -14,6 +14,9 @@ export const textCell = z
   .string()
   .transform(text => text.replaceAll(/\s+/g, ' ').replaceAll(RANGE_HYPHEN, '–').replaceAll("'", '’'))
 
+/** Texts separated by "|". */
+export const listCell = textCell.transform(text => text.split(/ ?\| ?/).filter(Boolean))
+
 export const requiredTextCell = z.string().min(1, 'the cell is empty').pipe(textCell)
 
 export function createKeywordCell<const Keyword extends string>(

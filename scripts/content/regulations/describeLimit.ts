@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util'
+
 import type { LimitRow } from './limits'
 
 // Sources older than this carry the "confirm with the agency" mark.
@@ -102,7 +104,7 @@ function formatInches(inches: number): string {
 }
 
 function includesEqual<Item>(items: Item[], item: Item): boolean {
-  return items.some(other => JSON.stringify(other) === JSON.stringify(item))
+  return items.some(other => isDeepStrictEqual(other, item))
 }
 
 function intersect<Item>([first = [], ...others]: Item[][]): Item[] {

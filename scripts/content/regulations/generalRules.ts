@@ -22,7 +22,7 @@ const zoneMapSchema = z.strictObject({
 
 const generalRulesSchema = z.strictObject({
   agency: z.strictObject({ name: textSchema, shortName: textSchema }),
-  waters: textSchema,
+
   /** Names from limits.csv, shown on the cover. */
   featured: z.array(textSchema).max(6),
   boundary: z.strictObject({ line: textSchema, paragraphs: z.array(textSchema).min(1) }),

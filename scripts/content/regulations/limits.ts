@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util'
+
 import { z } from 'zod'
 
 import type { Species } from '@/domain/species/species'
@@ -8,6 +10,7 @@ import {
   createKeywordCell,
   createOptionalCell,
   createSpeciesCell,
+  listCell,
   positiveNumberCell,
   requiredTextCell,
   sourceDateCell,
@@ -26,7 +29,7 @@ const quantityCell = textCell
 const limitCellsSchema = z.object({
   section: requiredTextCell,
   name: requiredTextCell,
-  members: textCell,
+  members: listCell,
   zone: requiredTextCell,
   min_length_in: lengthCell,
   max_length_in: lengthCell,
@@ -36,7 +39,7 @@ const limitCellsSchema = z.object({
   aggregate: textCell,
   season: textCell,
   harvest_prohibited: createKeywordCell(['true', 'false']).transform(keyword => keyword === 'true'),
-  rules: textCell.transform(text => text.split(/ ?\| ?/).filter(Boolean)),
+  rules: listCell,
   sources_differ: textCell,
   source_remarks: textCell,
   credit: requiredTextCell,
@@ -48,7 +51,7 @@ const limitCellsSchema = z.object({
 export type LimitRow = z.infer<typeof limitCellsSchema> & { species_ids: Species[] }
 
 /** The rows of one species or group, one for each zone. */
-export type SpeciesLimit = { name: string; section: string; members: string; species: Species[]; rows: LimitRow[] }
+export type SpeciesLimit = { name: string; section: string; members: string[]; species: Species[]; rows: LimitRow[] }
 
 /** Returns the limits by section, with sections in the table's order. */
 export function loadLimits(filePath: string, speciesById: Map<string, Species>): SpeciesLimit[] {
@@ -98,11 +101,8 @@ function findInconsistency(row: LimitRow, limit: SpeciesLimit): [column: string,
   if (limit.rows.some(other => other.zone === row.zone)) {
     return ['zone', `"${row.name}" already has a row for "${row.zone}"`]
   }
-  if (new Set([...limit.species, ...row.species_ids]).size !== row.species_ids.length) {
-    return ['species_ids', `expected the same ids, once each, in every row of "${row.name}"`]
-  }
-  if (row.members !== limit.members || row.species_ids.length !== limit.species.length) {
-    return [row.members === limit.members ? 'species_ids' : 'members', `differs from the first row of "${row.name}"`]
-  }
+  const mismatch = `differs from the first row of "${row.name}"`
+  if (!isDeepStrictEqual(row.species_ids, limit.species)) return ['species_ids', mismatch]
+  if (!isDeepStrictEqual(row.members, limit.members)) return ['members', mismatch]
   return undefined
 }

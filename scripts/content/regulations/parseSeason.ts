@@ -12,8 +12,6 @@ export type Season = { areSpansOpen: boolean; spans: SeasonSpan[] }
  * Any other text gives undefined, so that a calendar never says more than the text.
  */
 export function parseSeason(text: string): Season | undefined {
-  if (text === 'Open all year') return { areSpansOpen: false, spans: [] }
-
   const [, status, rangeList] = /^(Open|Closed) (.+)$/.exec(text) ?? []
   const ranges = rangeList?.split(' and ').map(parseRange)
   if (!ranges?.every(range => range !== undefined)) return undefined
