@@ -106,32 +106,31 @@ export function resampleCurve(curve: Point[], spacing = SAMPLE_SPACING): Point[]
   })
 }
 
-/** A cubic spline through `controls`. Handles scale with each segment, so uneven spacing does not overshoot. */
+/** A cubic spline through `controls`. */
 export function createSpline(controls: ControlPoint[], isClosed = false): Point[] {
   const getControl = (index: number): ControlPoint =>
     getItem(controls, isClosed ? (index + controls.length) % controls.length : index)
-  const getTangent = (index: number): Point | undefined => {
+  const getHandle = (index: number, side: 1 | -1): Point | undefined => {
     const control = getControl(index)
     if (control.isCorner || (!isClosed && (index === 0 || index === controls.length - 1))) return undefined
-    const incoming = getDirection(getControl(index - 1), control)
-    const ratio = Math.sqrt(
-      getDistance(getControl(index - 1), control) / (getDistance(control, getControl(index + 1)) || 1)
+    const ahead = getControl(index + side)
+    const behind = getControl(index - side)
+    const aheadLength = getDistance(control, ahead)
+    const behindLength = getDistance(control, behind)
+    const tangent = getDirection(
+      movePoint(control, getDirection(control, behind), Math.sqrt(aheadLength)),
+      movePoint(control, getDirection(control, ahead), Math.sqrt(behindLength))
     )
-    return getDirection(
-      { x: -incoming.x, y: -incoming.y },
-      movePoint({ x: 0, y: 0 }, getDirection(control, getControl(index + 1)), ratio)
-    )
+    // A handle no longer than the other segment keeps a long segment from overshooting after a short one.
+    return movePoint(control, tangent, Math.min(aheadLength / 3, behindLength))
   }
   const samples = createRange(controls.length - (isClosed ? 0 : 1)).flatMap(index =>
-    sampleSegment(getControl(index), getControl(index + 1), getTangent(index), getTangent(index + 1))
+    sampleSegment(getControl(index), getControl(index + 1), getHandle(index, 1), getHandle(index + 1, -1))
   )
   return resampleCurve(samples.length > 0 ? samples : controls, SAMPLE_SPACING / 2)
 }
 
-function sampleSegment(start: Point, end: Point, startTangent?: Point, endTangent?: Point): Point[] {
-  const handleLength = getDistance(start, end) / 3
-  const startHandle = startTangent && movePoint(start, startTangent, handleLength)
-  const endHandle = endTangent && movePoint(end, endTangent, -handleLength)
+function sampleSegment(start: Point, end: Point, startHandle?: Point, endHandle?: Point): Point[] {
   const first = startHandle ?? interpolatePoints(start, endHandle ?? end, 0.5)
   const second = endHandle ?? interpolatePoints(end, startHandle ?? start, 0.5)
   return createFractions(24).map(fraction => {

@@ -8,6 +8,7 @@ import {
   interpolate,
   resampleCurve,
   reverseCurve,
+  roundCorners,
   type Bounds,
   type Point
 } from '../curves'
@@ -28,6 +29,7 @@ export type BodyShape = {
   lineColor: string
 }
 
+export const DEFAULT_LIP_THICKNESS = 7
 const DEFAULT_TAIL_BLEND = 52
 
 /** The tail end bulges into the fin by this share of its depth, as the scaled base of a real tail does. */
@@ -57,15 +59,13 @@ export function createBodyShape({ body, head }: FishDrawing): BodyShape {
   const gape = mouth?.lowerLine
     ? [...parseCurve(mouth.lowerLine, project), ...reverseCurve(parseCurve(mouth.line, project))]
     : []
+  const sides = [...reverseCurve(ventral), ...gape, ...dorsal]
   return {
     dorsal,
     ventral,
     outline: [
-      ...dorsal,
-      ...createSpline([upperEnd, bulge, lowerEnd]),
-      ...reverseCurve(ventral),
-      ...gape,
-      getItem(dorsal, 0)
+      ...roundCorners(sides, (mouth?.lips ?? DEFAULT_LIP_THICKNESS) * 0.8),
+      ...createSpline([upperEnd, bulge, lowerEnd])
     ],
     bounds,
     project,

@@ -14,8 +14,8 @@ import { readRecord, writeSpeciesIndex, type RenderRecord } from './speciesIndex
 /** These settings keep 120 species with their thumbnails under 12 MB. */
 const ENCODING = {
   image: { width: 1600, quality: 78, alphaQuality: 80, effort: 3 },
-  thumbnail: { width: 400, quality: 82, alphaQuality: 90, effort: 3 },
-  print: { width: 480, quality: 76, mozjpeg: true }
+  thumbnail: { width: 400, quality: 78, alphaQuality: 70, effort: 3 },
+  print: { width: 480, qualities: [76, 66, 56, 46], maximumBytes: 12_000 }
 }
 
 export async function buildFish(ids: string[]): Promise<void> {
@@ -28,6 +28,16 @@ export async function buildFish(ids: string[]): Promise<void> {
   } finally {
     await writeSpeciesIndex()
   }
+}
+
+/** The best JPEG within `maximumBytes`, since a PDF holds one for every species. */
+async function encodePrint(raster: Sharp): Promise<Buffer> {
+  const { qualities, maximumBytes } = ENCODING.print
+  for (const quality of qualities) {
+    const jpeg = await raster.clone().flatten({ background: WHITE }).jpeg({ quality, mozjpeg: true }).toBuffer()
+    if (jpeg.length <= maximumBytes) return jpeg
+  }
+  throw new Error(`The JPEG exceeds ${maximumBytes} bytes at every quality of ${qualities.join(', ')}.`)
 }
 
 async function renderIfChanged(id: string): Promise<void> {
@@ -43,10 +53,7 @@ async function renderIfChanged(id: string): Promise<void> {
   const image = await raster.clone().webp(ENCODING.image).toBuffer()
   await writeFileAtomically(paths.image, image)
   await writeFileAtomically(paths.thumbnail, await resize(ENCODING.thumbnail.width).webp(ENCODING.thumbnail).toBuffer())
-  await writeFileAtomically(
-    paths.print,
-    await resize(ENCODING.print.width).flatten({ background: WHITE }).jpeg(ENCODING.print).toBuffer()
-  )
+  await writeFileAtomically(paths.print, await encodePrint(resize(ENCODING.print.width)))
   await writeFileAtomically(paths.record, `${JSON.stringify(record, null, 2)}\n`)
   console.log(`Rendered ${id} (${Math.round(image.length / 1024)} KB)`)
 }

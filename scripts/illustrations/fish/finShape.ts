@@ -45,6 +45,8 @@ const DEFAULT_RAY_COUNT = 16
 /** Up to this many spines only stiffen the leading side of a soft fin, and its membrane barely dips between them. */
 const LEADING_SPINE_LIMIT = 3
 const LEADING_NOTCH = 0.05
+/** A single spine ends inside the fin's leading side, at this share of its length. */
+const LONE_SPINE_LENGTH = 0.7
 const ROW_NOTCH = 0.24
 /** A side without its own points bulges outward by this share of its length. */
 const SIDE_BOW = 0.07
@@ -71,7 +73,9 @@ function createFinShape(fin: Fin, body: BodyShape, isCaudal: boolean): FinShape 
     const root = getPointAt(base, position)
     const tip = getPointAt(edge, position)
     const controls = points ? parsePoints(points, body.project) : []
-    if (isCaudal) return createSpline([root, getLastItem(position ? body.ventral : body.dorsal), ...controls, tip])
+    // A stiff crescent rises straight from the narrow tail stalk; any other tail fin continues the body's outline.
+    const bodyEnd = kind === 'sickle' && points ? [] : [getLastItem(position ? body.ventral : body.dorsal)]
+    if (isCaudal) return createSpline([root, ...bodyEnd, ...controls, tip])
     const outward = getDirection(getPointAt(base, 1 - position), root)
     const bow = getDistance(root, tip) * (position === 1 && isMedian ? -SIDE_BOW / 2 : SIDE_BOW)
     return createSpline([
@@ -107,13 +111,20 @@ function createFinShape(fin: Fin, body: BodyShape, isCaudal: boolean): FinShape 
   const defaultShare = (spineCount * 1.6) / (spineCount * 1.6 + rayCount)
   const share = rayCount > 0 && fin.spineShare ? fin.spineShare / 100 : defaultShare
   const spineStep = share / Math.max(1, rayCount > 0 ? spineCount : spineCount - 1)
-  const spines = createRange(spineCount).map(index => createRay(index * spineStep))
+  const spines = createRange(spineCount).map(index =>
+    sliceCurve(createRay(index * spineStep), 0, spineCount > 1 ? 1 : LONE_SPINE_LENGTH)
+  )
 
-  const softContour = [...(spineCount > 0 ? [] : front), ...sliceCurve(tips, share, 1), ...reverseCurve(rear)]
+  const hasScallops = spineCount > 1
+  const softContour = [
+    ...(hasScallops ? [] : front),
+    ...sliceCurve(tips, hasScallops ? share : 0, 1),
+    ...reverseCurve(rear)
+  ]
   const contour = [
-    ...(spineCount > 0 ? front : []),
+    ...(hasScallops ? front : []),
     ...createScallops(
-      rayCount > 0 && spineCount > 0 ? [...spines, createRay(share)] : spines,
+      rayCount > 0 && hasScallops ? [...spines, createRay(share)] : spines,
       fin.notch ?? (hasSpineRow ? ROW_NOTCH : LEADING_NOTCH)
     ),
     ...roundCorners(softContour, fin.rounding ?? DEFAULT_ROUNDING[kind])
@@ -162,10 +173,10 @@ function createScallops(spines: Point[][], notch: number): Point[] {
       interpolatePoints(getPointAt(spine, along), getPointAt(next, along), across)
     const sag = createSpline([
       getLastItem(spine),
-      getBetween(0.28, 1 - notch * 0.62),
-      getBetween(0.68, 1 - notch),
-      getBetween(1, 1 - notch * 0.8)
+      getBetween(0.3, 1 - notch * 0.55),
+      getBetween(0.7, 1 - notch * 0.95),
+      getBetween(1, 1 - notch)
     ])
-    return [...sag, ...resampleCurve(sliceCurve(next, 1 - notch * 0.8, 1))]
+    return [...sag, ...resampleCurve(sliceCurve(next, 1 - notch, 1))]
   })
 }

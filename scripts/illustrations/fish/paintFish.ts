@@ -11,11 +11,12 @@ import {
   paintGrain,
   paintHalo,
   paintIridescence,
+  paintMuscles,
   paintVolume
 } from './painting/body'
 import { getFinLayer, paintFin, paintFinlets } from './painting/fins'
 import { paintEye, paintHead } from './painting/head'
-import { getMarkLayer, paintMark } from './painting/marks'
+import { addMirrorImage, getMarkLayer, paintMark } from './painting/marks'
 import { paintJaws, paintMouthInside, paintTeeth } from './painting/mouth'
 import { paintScales } from './painting/scales'
 import { parseCurve } from './points'
@@ -38,6 +39,7 @@ export function paintFish(drawing: FishDrawing): string {
     paintIridescence(body, shape),
     ...paintMarks('skin'),
     paintScales(drawing, shape),
+    paintMuscles(drawing, shape),
     paintGrain(body, shape),
     paintVolume(body, shape),
     paintLateralLine(drawing, shape),
@@ -50,6 +52,7 @@ export function paintFish(drawing: FishDrawing): string {
   const teeth = mouth ? paintTeeth(mouth, shape) : ''
   return createDocument(
     DRAWING_CANVAS,
+    ...fins.map(({ contour, fin }) => addMirrorImage(paintHalo(contour), fin.isMirrored)),
     ...paintMarks('behind'),
     ...paintFins('behind'),
     ...finlets.map(row => paintFinlets(row, shape)),

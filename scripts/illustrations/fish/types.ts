@@ -64,7 +64,7 @@ export type Scales = {
 }
 
 export type Head = {
-  eyes: Eye[]
+  eyes: [Eye, ...Eye[]]
   mouth?: Mouth
   /** The rear edge of the gill cover, from top to throat. Scales start behind it. */
   gillCover?: Points
@@ -109,7 +109,7 @@ export type Teeth = {
   jaw: 'upper' | 'lower' | 'both'
   count: number
   length: number
-  /** Percentages of the jaw from its front. Default [5, 70]. */
+  /** Percentages of the jaw from its front. Default [10, 70]. */
   span?: Range
   /** Blunt incisors. */
   isBlunt?: boolean

@@ -4,6 +4,7 @@ import {
   createFractions,
   createRange,
   createRibbon,
+  getItem,
   getLastItem,
   interpolate,
   type Point
@@ -11,13 +12,15 @@ import {
 import { createRandom, roughenPoints } from '../../random'
 import { applyMask, createElement, fillPolygons, strokeCurves } from '../../svg'
 import { createLevelCurve, TAIL_BULGE, type BodyShape } from '../bodyShape'
-import type { Body } from '../types'
+import type { Body, FishDrawing } from '../types'
 
 export const DEFAULT_SHEEN = 0.5
 /** Enough flat bands to read as a smooth gradient, at far less cost than a blur. */
 const BAND_COUNT = 72
 /** Paint runs this far past the body, so that the clip leaves no gap. */
 const OVERSCAN = 60
+/** Larger scales hide the muscles under them. */
+const MAXIMUM_SMOOTH_SCALE_SIZE = 9
 
 export function paintCountershading(body: Body, shape: BodyShape): string {
   const getColor = parseGradient(body.colors)
@@ -69,6 +72,25 @@ export function paintGrain({ grain = 1 }: Body, shape: BodyShape): string {
   ].join('')
 }
 
+/** The chevrons of the muscle segments, which show through smooth, shiny skin. */
+export function paintMuscles({ body, scales }: FishDrawing, shape: BodyShape): string {
+  const { sheen = DEFAULT_SHEEN } = body
+  if ((scales?.size ?? 0) > MAXIMUM_SMOOTH_SCALE_SIZE || sheen <= DEFAULT_SHEEN) return ''
+  const random = createRandom('muscles')
+  const createChevrons = (shift: number): Point[][] =>
+    createFractions(34).map(fraction => {
+      const x = interpolate(shape.bounds.left, shape.bounds.right, 0.3 + fraction * 0.62) + shift
+      const curve = createFractions(16).map(step =>
+        shape.project(x + shape.getDepth(x) * 0.06 * Math.abs(Math.sin((step - 0.5) * 4.4)), 0.14 + step * 0.72)
+      )
+      return createRibbon(curve, [0, random(2, 7), random(2, 7), 0])
+    })
+  return (
+    fillPolygons(createChevrons(0), { color: shape.lineColor, opacity: 0.04 * sheen, blur: 1.5 }) +
+    fillPolygons(createChevrons(7), { color: WHITE, opacity: 0.1 * sheen, blur: 1.5 })
+  )
+}
+
 export function paintVolume({ sheen = DEFAULT_SHEEN, volume = 1 }: Body, shape: BodyShape): string {
   const depth = Math.min(shape.getDepth(shape.deepestX), 260)
   const bellyShade = mixColors(shape.lineColor, '#5d6f86', 0.45)
@@ -76,7 +98,7 @@ export function paintVolume({ sheen = DEFAULT_SHEEN, volume = 1 }: Body, shape: 
     createRibbon(
       curve,
       createFractions(30).map(fraction => {
-        const x = interpolate(curve[0]?.x ?? 0, getLastItem(curve).x, fraction)
+        const x = interpolate(getItem(curve, 0).x, getLastItem(curve).x, fraction)
         return Math.min(shape.getDepth(x), depth) * share + 5
       })
     )
@@ -92,6 +114,12 @@ export function paintVolume({ sheen = DEFAULT_SHEEN, volume = 1 }: Body, shape: 
       blur: depth * 0.04
     }),
     fillPolygons([createShade(shape.ventral, 0.24)], { color: bellyShade, opacity: 0.4 * volume, blur: depth * 0.055 }),
+    // Polished skin mirrors the dark water as a band under the highlight.
+    fillPolygons([roughenPoints(createStreak(shape, 0.7, [0.06, 0.98], 0.09), 4)], {
+      color: bellyShade,
+      opacity: 0.24 * sheen ** 2,
+      blur: depth * 0.03
+    }),
     createElement('g', { style: 'mix-blend-mode:soft-light' }, light),
     fillPolygons(
       [roughenPoints(createStreak(shape, 0.27, [0.14, 0.8], 0.05), 2.5), createStreak(shape, 0.6, [0.25, 0.9], 0.05)],
@@ -109,7 +137,7 @@ export function paintVolume({ sheen = DEFAULT_SHEEN, volume = 1 }: Body, shape: 
 
 /** A pale hairline around a shape, lost on a light screen and visible on a dark one. */
 export function paintHalo(contour: Point[]): string {
-  return strokeCurves([contour], 3.4, { color: '#d5ebf2', opacity: 0.26 })
+  return strokeCurves([contour], 3.8, { color: '#d5ebf2', opacity: 0.36 })
 }
 
 export function fadeIntoTail(shape: BodyShape, content: string): string {

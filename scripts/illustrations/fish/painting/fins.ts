@@ -38,12 +38,14 @@ export function paintFin(shape: FinShape, body: BodyShape): string {
   const isFleshy = fin.kind === 'fleshy'
   const isOnFlank = getFinLayer(shape) === 'front' && !shape.isMedian
   const spineWidth = fin.spineWidth ?? DEFAULT_SPINE_WIDTH
-  const spines = shape.spines.map(spine => createRibbon(spine, [spineWidth * 1.25, spineWidth, spineWidth * 0.7, 0.5]))
+  const spines = shape.spines.map(spine =>
+    createRibbon(spine, [spineWidth * 1.25, spineWidth, spineWidth * 0.9, spineWidth * 0.7, 0.6])
+  )
   const spineColor = fin.rayColor ?? mixColors(parseGradient(fin.colors)(0.6), WHITE, 0.38)
   const painted = createElement(
     'g',
     { opacity: fin.opacity ?? (isOnFlank && (fin.kind ?? 'rayed') === 'rayed' ? 0.88 : 1) },
-    isOnFlank ? '' : paintHalo(contour),
+
     applyClip(
       [membrane, ...spines],
       paintMembrane(shape),
@@ -194,11 +196,10 @@ export function paintFinlets({ side, span, count, size, color, edgeColor }: Finl
         movePoint(body.project(x + along * length, level), { x: 0, y: level ? 1 : -1 }, height * length)
       return createSpline([
         locate(-0.1, -0.2),
-        locate(0.12, 0.42),
-        { ...locate(0.5, 0.8), isCorner: true },
-        locate(0.75, 0.45),
-        { ...locate(1.3, 0.3), isCorner: true },
-        locate(0.7, -0.2)
+        locate(0.3, 0.42),
+        { ...locate(0.95, 0.85), isCorner: true },
+        locate(0.85, 0.35),
+        locate(0.95, -0.2)
       ])
     })
   )

@@ -4,7 +4,6 @@ import {
   createFractions,
   createRibbon,
   getBounds,
-  getItem,
   getPointAt,
   interpolatePoints,
   movePoint,
@@ -86,10 +85,34 @@ function paintCheek(cheek: Point[], eye: Point, { body, scales }: FishDrawing): 
   ].join('')
 }
 
+/** The bones around the eye: a lit brow, a hollow toward the snout, and the rim under the socket. */
+function paintOrbit(center: Point, radius: number, lineColor: string): string {
+  const createArc = (size: number, from: number, to: number, width: number): Point[][] => [
+    createRibbon(sliceCurve(createEllipse(center, radius * size * 1.15, radius * size), from, to), [
+      0,
+      radius * width,
+      0
+    ])
+  ]
+  return [
+    fillGlow(movePoint(center, { x: -2, y: 1.3 }, radius), radius * 2.2, radius * 1.3, {
+      color: lineColor,
+      opacity: 0.16
+    }),
+    fillGlow(movePoint(center, { x: 3, y: -0.6 }, radius), radius * 3, radius * 1.2, {
+      color: lineColor,
+      opacity: 0.14
+    }),
+    fillPolygons(createArc(1.65, 0.56, 0.92, 0.35), { color: WHITE, opacity: 0.24, blur: 2 }),
+    fillPolygons(createArc(1.95, 0, 0.4, 0.26), { color: lineColor, opacity: 0.17, blur: 1.5 }),
+    fillPolygons(createArc(2.3, 0.02, 0.36, 0.3), { color: WHITE, opacity: 0.24, blur: 2 })
+  ].join('')
+}
+
 export function paintHead(drawing: FishDrawing, { project, lineColor }: BodyShape): string {
   const { gillCover, preopercle, gillSlits, nostrils, eyes } = drawing.head
   const cheek = preopercle ? parseCurve(preopercle, project) : undefined
-  const eye = getItem(eyes, 0)
+  const [eye] = eyes
   const eyeCenter = parsePoint(eye.center, project)
   const slits = gillSlits
     ? createFractions(gillSlits.count ?? 5).map(fraction => {
@@ -105,8 +128,8 @@ export function paintHead(drawing: FishDrawing, { project, lineColor }: BodyShap
     gillCover
       ? paintGillCover(parseCurve(gillCover, project), cheek, drawing.body.sheen ?? DEFAULT_SHEEN, lineColor)
       : '',
-    cheek ? paintCheek(cheek, eyeCenter, drawing) : '',
-    paintPlateEdges(slits, lineColor, 1.15, 0.5),
+    cheek ? paintCheek(cheek, eyeCenter, drawing) + paintOrbit(eyeCenter, eye.radius, lineColor) : '',
+    paintPlateEdges(slits, lineColor, 0.9, 0.5),
     fillPolygons(
       openings.map(point => createEllipse({ x: point.x, y: point.y + 1 }, 4, 3.2)),
       { color: WHITE, opacity: 0.22 }

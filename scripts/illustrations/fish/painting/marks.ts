@@ -17,6 +17,7 @@ import { createElement, createLinearGradient, fillPolygons, strokeCurves } from 
 import type { BodyShape } from '../bodyShape'
 import { parseCurve, parsePoints } from '../points'
 import type { Mark, MarkStyle } from '../types'
+import { paintHalo } from './body'
 import { createMarkPolygons } from './markShapes'
 
 const RELIEF_KINDS: Mark['kind'][] = ['scutes', 'ridge', 'disc']
@@ -36,6 +37,7 @@ export function paintMark(mark: Mark, body: BodyShape, surface: Point[]): string
   const [definition, color] = createFill(mark, body)
   const content = [
     definition,
+    mark.layer === 'behind' ? polygons.map(paintHalo).join('') : '',
     ring ? strokeCurves(polygons, ring.width * 2, { blur: mark.blur, ...ring }) : '',
     fillPolygons(polygons, { color, opacity: mark.opacity, blur: mark.blur }),
     paintRelief(mark, body, polygons)

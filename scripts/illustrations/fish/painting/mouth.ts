@@ -20,11 +20,9 @@ import {
 } from '../../curves'
 import { createRandom } from '../../random'
 import { fillGlow, fillPolygons, strokeCurves } from '../../svg'
-import type { BodyShape } from '../bodyShape'
+import { DEFAULT_LIP_THICKNESS, type BodyShape } from '../bodyShape'
 import { parseCurve } from '../points'
 import type { Body, Mouth } from '../types'
-
-const DEFAULT_LIP_THICKNESS = 7
 
 function parseJaws(mouth: Mouth, { project }: BodyShape): { upper: Point[]; lower: Point[] } {
   return { upper: parseCurve(mouth.line, project), lower: parseCurve(mouth.lowerLine ?? mouth.line, project) }
@@ -34,12 +32,12 @@ function parseJaws(mouth: Mouth, { project }: BodyShape): { upper: Point[]; lowe
 export function paintMouthInside(mouth: Mouth, shape: BodyShape): string {
   if (!mouth.lowerLine) return ''
   const { upper, lower } = parseJaws(mouth, shape)
-  const length = Math.min(getLength(upper), getLength(lower)) * 0.97
+  const length = Math.min(getLength(upper), getLength(lower)) * 0.95
   const [roof = [], floor = []] = [upper, lower].map(jaw => sliceCurve(jaw, 1 - length / getLength(jaw), 1))
   const corner = getLastItem(upper)
-  const middle = interpolatePoints(interpolatePoints(getItem(roof, 0), getItem(floor, 0), 0.5), corner, 0.1)
+  const middle = interpolatePoints(interpolatePoints(getItem(roof, 0), getItem(floor, 0), 0.5), corner, 0.05)
   const inside = [...roof, ...reverseCurve(floor), ...createSpline([getItem(floor, 0), middle, getItem(roof, 0)])]
-  const color = mouth.insideColor ?? mixColors(shape.lineColor, '#8a4a48', 0.5)
+  const color = mouth.insideColor ?? mixColors(shape.lineColor, '#7a4644', 0.4)
   return (
     fillPolygons([inside], { color }) +
     strokeCurves(
@@ -53,7 +51,7 @@ export function paintMouthInside(mouth: Mouth, shape: BodyShape): string {
 export function paintTeeth(mouth: Mouth, shape: BodyShape): string {
   const jaws = parseJaws(mouth, shape)
   const random = createRandom('teeth')
-  const teeth = (mouth.teeth ?? []).flatMap(({ jaw, count, length, span = [5, 70], isBlunt }) =>
+  const teeth = (mouth.teeth ?? []).flatMap(({ jaw, count, length, span = [10, 70], isBlunt }) =>
     (jaw === 'both' ? (['upper', 'lower'] as const) : [jaw]).flatMap(side =>
       createFractions(count).map(fraction => {
         const position = interpolate(span[0], span[1], fraction) / 100
@@ -62,11 +60,11 @@ export function paintTeeth(mouth: Mouth, shape: BodyShape): string {
         const normal = getNormal(curve, Math.round(position * (curve.length - 1)))
         const size = length * random(0.85, 1.1) * interpolate(1, 0.7, fraction)
         const tip = movePoint(root, normal, side === 'upper' ? -size : size)
-        return createRibbon([root, tip], isBlunt ? [size * 0.7, size * 0.7] : [Math.min(size * 0.55, 6), 0.3])
+        return createRibbon([root, tip], isBlunt ? [size * 1.1, size * 1.1] : [Math.min(size * 0.55, 6), 0.3])
       })
     )
   )
-  return strokeCurves(teeth, 1.1, { color: shape.lineColor, opacity: 0.7 }) + fillPolygons(teeth, { color: '#fbf7ea' })
+  return fillPolygons(teeth, { color: '#fbf7ea' }) + strokeCurves(teeth, 0.5, { color: shape.lineColor, opacity: 0.6 })
 }
 
 export function paintJaws(mouth: Mouth, body: Body, shape: BodyShape): string {

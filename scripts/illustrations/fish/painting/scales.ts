@@ -75,9 +75,9 @@ export function paintScales({ scales, head, body }: FishDrawing, shape: BodyShap
         { color: edgeColor, opacity }
       )
     ),
-    paintBatches(0.14 + 0.34 * (body.sheen ?? DEFAULT_SHEEN), getGlint, (batch, opacity) =>
+    paintBatches(0.16 + 0.4 * (body.sheen ?? DEFAULT_SHEEN), getGlint, (batch, opacity) =>
       fillPolygons(
-        batch.map(scale => createCrescent(scale, random(-0.3, 0.45), 0.92)),
+        batch.map(scale => createCrescent(scale, random(0.2, 0.6), 0.92)),
         { color: WHITE, opacity }
       )
     ),

@@ -17,9 +17,9 @@ export default {
       lowerLine: '52,314 100,322 154,328',
       lips: 6,
       maxilla: 15,
-      insideColor: '#e0a030',
+      insideColor: '#b9802c',
       teeth: [
-        { jaw: 'upper', count: 2, length: 12, span: [7, 16] },
+        { jaw: 'upper', count: 2, length: 12, span: [11, 20] },
         { jaw: 'lower', count: 7, length: 4, span: [12, 65] }
       ]
     },
