@@ -54,7 +54,7 @@ export function ChipGroup<Value extends string | number>({
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     scroll: { flexGrow: 0, flexShrink: 0 },
-    group: { flexDirection: 'row', gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+    group: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACING.lg },
     target: { justifyContent: 'center', minHeight: MIN_TARGET_SIZE },
     chip: {
       alignItems: 'center',
@@ -63,7 +63,7 @@ const useStyles = createStylesHook(colors =>
       borderRadius: RADIUS.pill,
       borderWidth: 1,
       minWidth: MIN_TARGET_SIZE,
-      paddingHorizontal: 14,
+      paddingHorizontal: SPACING.md,
       paddingVertical: SPACING.sm
     },
     selectedChip: { backgroundColor: colors.selected, borderColor: colors.selected },

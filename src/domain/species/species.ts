@@ -6,6 +6,9 @@ export const LENGTH_TYPES = ['total', 'fork', 'lowerJawFork'] as const
 
 const textSchema = z.string().min(1)
 
+// A plain relative path, which cannot lead off the content server.
+const imagePathSchema = z.string().regex(/^\w[\w/-]*\.\w+$/)
+
 export const speciesSchema = z.object({
   id: z.string().regex(/^[a-z0-9][a-z0-9-]*$/),
   commonName: textSchema,
@@ -14,8 +17,8 @@ export const speciesSchema = z.object({
   family: textSchema,
   category: z.enum(SPECIES_CATEGORIES),
   /** Relative to the content server. Requested only for a species without a bundled drawing. */
-  illustrationUrl: textSchema,
-  thumbUrl: textSchema,
+  illustrationUrl: imagePathSchema,
+  thumbUrl: imagePathSchema,
   description: textSchema,
   habitat: textSchema,
   foodValue: z.int().min(1).max(5),

@@ -1,0 +1,1 @@
+export { SpeciesDetailScreen as default } from '@/features/Species/SpeciesDetailScreen'
