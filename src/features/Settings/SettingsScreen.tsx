@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
+
+import { Screen } from '@/components/Screen'
+import { TabHeader } from '@/components/ScreenHeader'
+import { Section } from '@/components/Section'
+import { SPACING } from '@/constants/theme'
+
+import { AboutCard } from './components/AboutCard'
+import { CrashReportsCard } from './components/CrashReportsCard'
+import { PreferencesCard } from './components/PreferencesCard'
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <Screen>
+      <TabHeader title="Settings" />
+      <ScrollView contentContainerStyle={styles.content}>
+        <PreferencesCard />
+        <CrashReportsCard />
+        <Section title="About">
+          <AboutCard />
+        </Section>
+      </ScrollView>
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({ content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm } })
