@@ -1,9 +1,10 @@
-import { fireEvent, screen } from 'expo-router/testing-library'
+import { screen } from 'expo-router/testing-library'
 
 import { createDatabase } from '@/infrastructure/database/createDatabase'
 import { createTestServices } from '@test/createTestServices'
+import { pressControl } from '@test/interactions'
 import { openTestConnection } from '@test/openTestConnection'
-import { advanceTime, renderApp } from '@test/renderApp'
+import { renderApp } from '@test/renderApp'
 
 async function renderWithUnopenableDatabase() {
   const services = await createTestServices()
@@ -14,16 +15,11 @@ async function renderWithUnopenableDatabase() {
   return { repairDatabase: () => openConnection.mockResolvedValue(connection) }
 }
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }))
-  await advanceTime(100)
-}
-
 describe('an unknown link', () => {
   it('leads to Home', async () => {
     await renderApp('/no-such-screen')
 
-    await pressButton('Go to Home')
+    await pressControl('button', 'Go to Home')
 
     expect(screen).toHavePathname('/')
   })
@@ -39,7 +35,7 @@ describe('a database that does not open', () => {
   it('says so when a retry fails too', async () => {
     await renderWithUnopenableDatabase()
 
-    await pressButton('Try again')
+    await pressControl('button', 'Try again')
 
     expect(screen.getByText('It still won’t open')).toBeOnTheScreen()
   })
@@ -48,7 +44,7 @@ describe('a database that does not open', () => {
     const { repairDatabase } = await renderWithUnopenableDatabase()
     repairDatabase()
 
-    await pressButton('Try again')
+    await pressControl('button', 'Try again')
 
     expect(screen.queryByText(/Nothing has been deleted/)).toBeNull()
   })
@@ -56,8 +52,38 @@ describe('a database that does not open', () => {
   it('can be set aside', async () => {
     await renderWithUnopenableDatabase()
 
-    await pressButton('Continue without it')
+    await pressControl('button', 'Continue without it')
 
     expect(screen.queryByText(/Nothing has been deleted/)).toBeNull()
+  })
+})
+
+describe('a render error', () => {
+  async function renderWithFailingScreen() {
+    const services = await createTestServices()
+    const getString = jest.fn(() => {
+      throw new Error('storage failure')
+    })
+    // React reports the caught error, which this test causes on purpose.
+    jest.spyOn(console, 'error').mockImplementation(() => {})
+    await renderApp('/', { ...services, keyValueStorage: { ...services.keyValueStorage, getString } })
+
+    return { repairStorage: () => getString.mockReturnValue(undefined) }
+  }
+
+  it('shows a message without the text of the exception', async () => {
+    await renderWithFailingScreen()
+
+    expect(screen.getByText('Tailspot hit a snag')).toBeOnTheScreen()
+    expect(screen.queryByText(/storage failure/)).toBeNull()
+  })
+
+  it('recovers on Start again', async () => {
+    const { repairStorage } = await renderWithFailingScreen()
+    repairStorage()
+
+    await pressControl('button', 'Start again')
+
+    expect(screen.getByText('Gulf saltwater fishing guide')).toBeOnTheScreen()
   })
 })
