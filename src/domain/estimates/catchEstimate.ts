@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import type { Clock, IdGenerator } from '../ports/device'
+import type { DeviceServices } from '../ports/device'
 import { calculateWeightLb } from '../weight/calculateWeightLb'
 import { areMeasurementsValid, type Measurements } from '../weight/measurements'
 import { findWeighedSpecies, GENERIC_SPECIES, type WeighedSpecies } from '../weight/weighedSpecies'
@@ -26,18 +26,30 @@ export const noteSchema = z
   .trim()
   .max(MAX_NOTE_LENGTH, `Shorten the note to ${MAX_NOTE_LENGTH} characters or fewer.`)
 
+/** Null when the girth exceeds the length. */
+export function getWeightLb({ species, lengthIn, girthIn }: Weighing): number | null {
+  if (!areMeasurementsValid({ lengthIn, girthIn })) return null
+
+  return calculateWeightLb({ lengthIn, girthIn, weightDivisor: species.weightDivisor })
+}
+
 function getWeighingFields({ species, lengthIn, girthIn }: Weighing): Omit<CatchEstimate, 'id' | 'note' | 'createdAt'> {
-  if (!areMeasurementsValid({ lengthIn, girthIn })) {
-    throw new RangeError(`girthIn (${girthIn}) must not exceed lengthIn (${lengthIn})`)
-  }
+  const weightLb = getWeightLb({ species, lengthIn, girthIn })
+  if (weightLb === null) throw new RangeError(`girthIn (${girthIn}) must not exceed lengthIn (${lengthIn})`)
   const { id: speciesId, commonName: speciesName, weightDivisor } = species
-  const weightLb = calculateWeightLb({ lengthIn, girthIn, weightDivisor })
 
   return { speciesId, speciesName, weightDivisor, lengthIn, girthIn, weightLb }
 }
 
-export function createEstimate({ ids, clock }: { ids: IdGenerator; clock: Clock }, weighing: Weighing): CatchEstimate {
-  return { id: ids.createId(), ...getWeighingFields(weighing), note: '', createdAt: clock.getNow().toISOString() }
+export type EstimateServices = Pick<DeviceServices, 'idGenerator' | 'clock'>
+
+export function createEstimate({ idGenerator, clock }: EstimateServices, weighing: Weighing): CatchEstimate {
+  return {
+    id: idGenerator.createId(),
+    ...getWeighingFields(weighing),
+    note: '',
+    createdAt: clock.getNow().toISOString()
+  }
 }
 
 export function isSameWeighing(estimate: CatchEstimate, { species, lengthIn, girthIn }: Weighing): boolean {

@@ -25,6 +25,11 @@ export function formatMeasurement(inches: number, units: UnitSystem): string {
   return `${formatMeasurementValue(inches, units)} ${LENGTH_UNITS[units]}`
 }
 
+/** For screen readers, which mispronounce "in" and the fraction glyphs. */
+export function formatSpokenMeasurement(inches: number, units: UnitSystem): string {
+  return `${getDisplayedValue(inches, units)} ${units === 'metric' ? 'centimeters' : 'inches'}`
+}
+
 export function formatMeasurementRange({ minIn, maxIn }: MeasurementRange, units: UnitSystem): string {
   return `${formatMeasurementValue(minIn, units)}–${formatMeasurement(maxIn, units)}`
 }

@@ -13,7 +13,9 @@ const MIXED_NUMBER = /^(?:(\d+)[\s-]+)?(\d+)\s*[/⁄]\s*(\d+)$/
 
 const EXAMPLES: Record<UnitSystem, string> = { imperial: '27.5 or 27 1/2', metric: '70 or 69.9' }
 
-export type ParsedMeasurement = { inches: number; wasSnapped: boolean } | { error: string }
+export type SnappedMeasurement = { inches: number; wasSnapped: boolean }
+
+type ParsedMeasurement = SnappedMeasurement | { error: string }
 
 function parseNumber(text: string): number | null {
   if (DECIMAL_NUMBER.test(text)) return Number(text.replace(',', '.').replace('−', '-'))

@@ -1,7 +1,10 @@
 import { GENERIC_SPECIES } from '../../weight/weighedSpecies'
 import { createEstimate, getEstimateSpecies, reviseEstimate } from '../catchEstimate'
 
-const dependencies = { ids: { createId: () => 'id-1' }, clock: { getNow: () => new Date('2027-01-10T12:00:00Z') } }
+const dependencies = {
+  idGenerator: { createId: () => 'id-1' },
+  clock: { getNow: () => new Date('2027-01-10T12:00:00Z') }
+}
 const gag = { ...GENERIC_SPECIES, id: 'gag', commonName: 'Gag', weightDivisor: 950 }
 const weighing = { species: gag, lengthIn: 30, girthIn: 20 }
 const estimate = createEstimate(dependencies, weighing)

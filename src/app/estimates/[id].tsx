@@ -1,0 +1,1 @@
+export { EstimateEditorScreen as default } from '@/features/FishyScale/estimates/EstimateEditorScreen'

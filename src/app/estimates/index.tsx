@@ -1,0 +1,1 @@
+export { EstimateListScreen as default } from '@/features/FishyScale/estimates/EstimateListScreen'

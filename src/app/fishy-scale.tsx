@@ -1,0 +1,1 @@
+export { FishyScaleSheet as default } from '@/features/FishyScale/FishyScaleSheet'

@@ -1,0 +1,45 @@
+import { useLocalSearchParams } from 'expo-router'
+import type { ReactElement } from 'react'
+
+import { SegmentedControl } from '@/components/SegmentedControl'
+import { Sheet } from '@/components/Sheet'
+import { useSpecies } from '@/contexts/bundledContent'
+import { useSettings } from '@/contexts/settings'
+import { LENGTH_UNITS } from '@/domain/weight/formatMeasurement'
+import { findWeighedSpecies, GENERIC_SPECIES } from '@/domain/weight/weighedSpecies'
+import { useIsLargeText } from '@/hooks/useTextScale'
+
+import { Calculator } from './Calculator'
+import { useIsCompactLayout } from './useIsCompactLayout'
+
+const SHEET_HEIGHTS = { full: 744, compact: 560, largeText: 660 }
+
+const UNIT_OPTIONS = [
+  { value: 'imperial', label: LENGTH_UNITS.imperial, accessibilityLabel: 'Inches' },
+  { value: 'metric', label: LENGTH_UNITS.metric, accessibilityLabel: 'Centimeters' }
+] as const
+
+export function FishyScaleSheet(): ReactElement {
+  const { speciesId } = useLocalSearchParams<{ speciesId?: string }>()
+  const { units, updateSettings } = useSettings()
+  const initialSpecies = findWeighedSpecies(useSpecies(), speciesId) ?? GENERIC_SPECIES
+  const normalTextHeight = useIsCompactLayout() ? SHEET_HEIGHTS.compact : SHEET_HEIGHTS.full
+  const preferredHeight = useIsLargeText() ? SHEET_HEIGHTS.largeText : normalTextHeight
+
+  return (
+    <Sheet
+      title="FishyScale"
+      preferredHeight={preferredHeight}
+      accessory={
+        <SegmentedControl
+          label="Units"
+          options={UNIT_OPTIONS}
+          value={units}
+          onChange={newUnits => updateSettings({ units: newUnits })}
+        />
+      }
+    >
+      <Calculator initialSpecies={initialSpecies} />
+    </Sheet>
+  )
+}

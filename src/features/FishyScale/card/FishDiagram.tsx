@@ -1,0 +1,97 @@
+import { Image } from 'expo-image'
+import { useState, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Svg, { Path } from 'react-native-svg'
+
+import { Text } from '@/components/Text'
+import { SPACING } from '@/constants/theme'
+import type { WeighedSpecies } from '@/domain/weight/weighedSpecies'
+import { createStylesHook, useColors } from '@/hooks/useTheme'
+
+import { getDrawing } from '../getDrawing'
+import { LENGTH_TYPE_LABELS } from '../lengthTypeLabels'
+import { layOutDiagram, LENGTH_BAND_HEIGHT, type DiagramLayout, type Size } from './layOutDiagram'
+
+const END_CAP_HEIGHT = 12
+
+// How far the girth tape bows toward the tail, as a fraction of the body's depth.
+const GIRTH_BOW = 0.22
+
+/** The fish with its length and girth lines. It fills the height that its parent leaves. */
+export function FishDiagram({ species }: { species: WeighedSpecies }): ReactElement {
+  const styles = useStyles()
+  const [size, setSize] = useState<Size | null>(null)
+  const { image, geometry } = getDrawing(species.id)
+  const { name, span } = LENGTH_TYPE_LABELS[species.lengthType]
+  const layout = size && layOutDiagram(geometry, species.lengthType, size)
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${name}: ${span}. Girth: around the thickest part of the body.`}
+      onLayout={({
+        nativeEvent: {
+          layout: { width, height }
+        }
+      }) => setSize({ width, height })}
+      style={styles.diagram}
+    >
+      {layout && (
+        <>
+          <Image source={image} contentFit="contain" accessibilityLabel="" style={[styles.image, layout.imageFrame]} />
+          <TapeLines layout={layout} />
+          <View
+            style={[
+              styles.captionBand,
+              { left: layout.length.startX, width: layout.length.endX - layout.length.startX }
+            ]}
+          >
+            <Text variant="secondaryStrong" color="tape" maxScale={1} style={styles.caption}>
+              {span}
+            </Text>
+          </View>
+        </>
+      )}
+    </View>
+  )
+}
+
+function TapeLines({ layout: { length, girth } }: { layout: DiagramLayout }): ReactElement {
+  const colors = useColors()
+  const midlineY = (girth.topY + girth.bottomY) / 2
+  const capTopY = length.y - END_CAP_HEIGHT / 2
+  const bowX = girth.x + (girth.bottomY - girth.topY) * GIRTH_BOW
+  const girthPath = `M${girth.x} ${girth.topY}Q${bowX} ${midlineY} ${girth.x} ${girth.bottomY}`
+  const drawEnds = (topY: number, bottomY: number): string =>
+    `M${length.startX} ${topY}V${bottomY}M${length.endX} ${topY}V${bottomY}`
+
+  return (
+    <Svg width="100%" height="100%" fill="none" style={StyleSheet.absoluteFill}>
+      <Path d={drawEnds(midlineY, capTopY)} stroke={colors.tape} strokeDasharray={[2, 4]} opacity={0.6} />
+      <Path
+        d={`${drawEnds(capTopY, capTopY + END_CAP_HEIGHT)}M${length.startX} ${length.y}H${length.endX}`}
+        stroke={colors.tape}
+        strokeWidth={2}
+      />
+      {/* The dark edge keeps the tape visible on a yellow fish. */}
+      <Path d={girthPath} stroke={colors.header} strokeWidth={7} strokeLinecap="round" opacity={0.5} />
+      <Path d={girthPath} stroke={colors.tape} strokeWidth={4.5} strokeLinecap="round" />
+    </Svg>
+  )
+}
+
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    diagram: { flexGrow: 1, marginHorizontal: SPACING.lg, marginTop: SPACING.md, minHeight: 72 },
+    image: { position: 'absolute' },
+    captionBand: {
+      alignItems: 'center',
+      bottom: 0,
+      height: LENGTH_BAND_HEIGHT,
+      justifyContent: 'center',
+      position: 'absolute'
+    },
+    caption: { backgroundColor: colors.header, paddingHorizontal: SPACING.sm }
+  })
+)

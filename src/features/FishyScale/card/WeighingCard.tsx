@@ -1,0 +1,111 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import Info from 'lucide-react-native/icons/info'
+import ShieldAlert from 'lucide-react-native/icons/shield-alert'
+import type { LucideIcon } from 'lucide-react-native'
+import { useState, type ReactElement } from 'react'
+import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
+
+import { Text } from '@/components/Text'
+import { MIN_TARGET_SIZE, PRESSED_OPACITY, RADIUS, SPACING } from '@/constants/theme'
+import type { WeighedSpecies } from '@/domain/weight/weighedSpecies'
+import { createStylesHook, useColors } from '@/hooks/useTheme'
+
+import { SpeciesPicker } from '../picker/SpeciesPicker'
+import { FishDiagram } from './FishDiagram'
+import { WeightReadout } from './WeightReadout'
+
+type WeighingCardProps = {
+  species: WeighedSpecies
+  /** Null when the girth exceeds the length. */
+  weightLb: number | null
+  hasDiagram: boolean
+  onSpeciesChange: (species: WeighedSpecies) => void
+  style?: StyleProp<ViewStyle>
+}
+
+export function WeighingCard({
+  species,
+  weightLb,
+  hasDiagram,
+  onSpeciesChange,
+  style
+}: WeighingCardProps): ReactElement {
+  const colors = useColors()
+  const styles = useStyles()
+  const [isPickerOpen, setIsPickerOpen] = useState(false)
+
+  return (
+    <View style={[styles.card, style]}>
+      <Pressable
+        role="button"
+        aria-label={`${species.commonName}, change species`}
+        onPress={() => setIsPickerOpen(true)}
+        style={({ pressed }) => [styles.speciesRow, pressed && styles.pressed]}
+      >
+        <Text variant="heading" color="onHeader" maxScale={1.4} style={styles.fill}>
+          {species.commonName}
+        </Text>
+        <Text variant="secondary" color="onHeaderSecondary" maxScale={1.3}>
+          Change
+        </Text>
+        <ChevronDown color={colors.onHeaderSecondary} size={20} />
+      </Pressable>
+      {hasDiagram && <FishDiagram species={species} />}
+      <WeightReadout weightLb={weightLb} />
+      {species.isWeightRough && <Caution icon={Info} message="Only a rough guess for this body shape." />}
+      {species.protection === 'everywhere' && (
+        <Caution icon={ShieldAlert} message="Release it. Keep it in the water." />
+      )}
+      {isPickerOpen && (
+        <SpeciesPicker
+          selectedId={species.id}
+          onSelect={newSpecies => {
+            setIsPickerOpen(false)
+            onSpeciesChange(newSpecies)
+          }}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  )
+}
+
+function Caution({ icon: Icon, message }: { icon: LucideIcon; message: string }): ReactElement {
+  const colors = useColors()
+  const styles = useStyles()
+
+  return (
+    <View style={styles.caution}>
+      <Icon color={colors.header} size={16} />
+      <Text variant="secondaryStrong" color="header" maxScale={1.3} style={styles.fill}>
+        {message}
+      </Text>
+    </View>
+  )
+}
+
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    card: { backgroundColor: colors.header, borderRadius: RADIUS.card, overflow: 'hidden' },
+    speciesRow: {
+      alignItems: 'center',
+      borderBottomColor: `${colors.onHeaderSecondary}33`,
+      borderBottomWidth: 1,
+      flexDirection: 'row',
+      gap: SPACING.sm,
+      minHeight: MIN_TARGET_SIZE,
+      paddingHorizontal: SPACING.lg,
+      paddingVertical: SPACING.xs
+    },
+    pressed: { opacity: PRESSED_OPACITY },
+    fill: { flex: 1 },
+    caution: {
+      alignItems: 'center',
+      backgroundColor: colors.tape,
+      flexDirection: 'row',
+      gap: 6,
+      paddingHorizontal: SPACING.md,
+      paddingVertical: SPACING.xs
+    }
+  })
+)

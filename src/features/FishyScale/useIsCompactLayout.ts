@@ -1,0 +1,15 @@
+import { useWindowDimensions } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { useIsLargeText } from '@/hooks/useTextScale'
+
+// The safe-area height below which the fish and five-row wheels do not both fit.
+const MIN_FULL_LAYOUT_HEIGHT = 690
+
+/** The compact layout drops the fish and shows three rows a wheel. */
+export function useIsCompactLayout(): boolean {
+  const insets = useSafeAreaInsets()
+  const safeAreaHeight = useWindowDimensions().height - insets.top - insets.bottom
+
+  return useIsLargeText() || safeAreaHeight < MIN_FULL_LAYOUT_HEIGHT
+}
