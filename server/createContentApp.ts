@@ -1,6 +1,6 @@
 import path from 'node:path'
 
-import express, { type Express } from 'express'
+import express, { type ErrorRequestHandler, type Express } from 'express'
 
 // Files in these directories carry their hash in their name, so their bytes never change.
 const IMMUTABLE_DIRECTORIES = ['documents', 'data']
@@ -8,13 +8,21 @@ const IMMUTABLE_DIRECTORIES = ['documents', 'data']
 // no-transform stops proxies from compressing a file, which would break byte ranges and sizes.
 const IMMUTABLE_CACHE_CONTROL = 'public, max-age=31536000, immutable, no-transform'
 
+// Express's own handler would keep the file's Cache-Control header on a 416, and send a stack trace.
+const sendUncacheableError: ErrorRequestHandler = (error, _request, response, next) => {
+  if (response.headersSent) return next(error)
+
+  const status: number = error.status ?? 500
+  if (status >= 500) console.error(error)
+  response.set('Cache-Control', 'no-store').sendStatus(status)
+}
+
 /** Serves the output of `npm run content:build`, with Range and ETag support and no compression. */
 export function createContentApp(contentDirectory: string): Express {
   const app = express()
 
   app.disable('x-powered-by')
-  // In any other environment, Express writes stack traces into error responses.
-  app.set('env', 'production')
+
   app.use(
     express.static(contentDirectory, {
       dotfiles: 'ignore',
@@ -27,6 +35,8 @@ export function createContentApp(contentDirectory: string): Express {
       }
     })
   )
+
+  app.use(sendUncacheableError)
 
   return app
 }

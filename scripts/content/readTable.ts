@@ -5,6 +5,9 @@ import type { z } from 'zod'
 
 import { ContentError } from './ContentError'
 
+// What a byte that is not UTF-8 decodes to.
+const REPLACEMENT_CHARACTER = '\uFFFD'
+
 export type TableRow<Row> = {
   /** The row number that a spreadsheet shows, from 1. */
   rowNumber: number
@@ -32,6 +35,9 @@ export function readNumberedTable<Row>(filePath: string, rowSchema: z.ZodType<Ro
     if (cells.length !== columns.length) {
       throw new ContentError(`${filePath}, row ${rowNumber}: expected ${columns.length} cells, found ${cells.length}`)
     }
+    const undecodedColumn = columns.find((_, index) => cells[index]?.includes(REPLACEMENT_CHARACTER))
+    if (undecodedColumn) throw createCellError(filePath, rowNumber, undecodedColumn, 'not UTF-8; save as "CSV UTF-8"')
+
     const record = Object.fromEntries(columns.map((name, index) => [name, cells[index]]))
     const result = rowSchema.safeParse(record)
     if (result.success) return { rowNumber, value: result.data }

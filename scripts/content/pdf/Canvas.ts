@@ -43,10 +43,6 @@ export class Canvas {
     return this.applyStyle(style).heightOfString(text, { width, lineGap: style.size * LINE_GAP_RATIO })
   }
 
-  measureWidth(text: string, style: TextStyle): number {
-    return this.applyStyle(style).widthOfString(text)
-  }
-
   drawText(text: string, style: TextStyle, { x, y, width }: Omit<Box, 'height'>): void {
     this.applyStyle(style)
       .fillColor(style.color ?? COLORS.text)

@@ -82,9 +82,9 @@ function createMemberList(canvas: Canvas, members: string[]): Element {
   const rowCount = Math.ceil(members.length / MEMBER_COLUMN_COUNT)
   const columns = Array.from({ length: MEMBER_COLUMN_COUNT }, (_, index) => {
     const names = members.slice(index * rowCount, (index + 1) * rowCount)
-    return { element: createText(canvas, names.join('\n'), { ...TEXT.body, size: 12 }) }
+    return { element: createStack(names.map(name => createBullet(canvas, name, { ...TEXT.body, size: 12 }))) }
   })
-  return createStack([createText(canvas, 'Applies to', TEXT.label), createRow(columns, 2)], 2)
+  return createStack([createText(canvas, 'Applies to', TEXT.label), createRow(columns, 0)], 2)
 }
 
 function createSourceNote(canvas: Canvas, { rows }: SpeciesLimit): Element {

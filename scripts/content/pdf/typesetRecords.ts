@@ -9,7 +9,7 @@ import { COVER_ANCHOR, createCanvas, drawDocument } from './drawDocument'
 import { centerVertically, createFigure, createRow, createStack, createText, type Element } from './layout'
 import { COLORS, GAP, TEXT } from './style'
 
-const PICTURE_WIDTH = 108
+const PICTURE_WIDTH = 104
 
 type RecordsInput = { entry: CatalogEntry; general: GeneralRules; records: RecordRow[]; illustrationDirectory: string }
 
@@ -37,8 +37,7 @@ function createRecordEntry(canvas: Canvas, record: RecordRow): Element {
   ].filter(Boolean)
   const text = createStack([
     createText(canvas, record.name, TEXT.value),
-    createText(canvas, formatRecordWeight(record.weight_lb), { font: 'display', size: 24, color: COLORS.accent }),
-    details.length > 0 && createText(canvas, details.join(' · '), { ...TEXT.secondary, color: COLORS.text })
+    createText(canvas, formatRecordWeight(record.weight_lb), { font: 'display', size: 24, color: COLORS.accent })
   ])
   const picture =
     species && canvas.hasIllustration(species.id)
@@ -48,6 +47,7 @@ function createRecordEntry(canvas: Canvas, record: RecordRow): Element {
   return createStack([
     createFigure(GAP, box => canvas.fillBox({ ...box, height: 0.75 }, COLORS.border)),
     createRow([{ element: text }, { element: centerVertically(picture), width: PICTURE_WIDTH }]),
+    details.length > 0 && createText(canvas, details.join(' · '), { ...TEXT.secondary, color: COLORS.text }),
     record.note && createText(canvas, record.note, { ...TEXT.secondary, color: COLORS.warning }),
     createText(canvas, `Source: ${record.credit}, ${formatSourceDate(record.source_date)}`, TEXT.caption)
   ])
