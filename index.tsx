@@ -13,9 +13,11 @@ import { createNativeDeviceServices } from '@/infrastructure/device/createNative
 import { createNativeDocumentServices } from '@/infrastructure/documents/createNativeDocumentServices'
 import { createNativePlaceServices } from '@/infrastructure/maps/createNativePlaceServices'
 import { createMmkvStorage } from '@/infrastructure/storage/createMmkvStorage'
+import { excludeUserDataFromBackup } from '@/infrastructure/storage/excludeUserDataFromBackup'
 
 // The root layout hides the splash screen once the fonts are loaded.
 void preventAutoHideAsync()
+void excludeUserDataFromBackup()
 
 const services: Services = {
   ...createNativeDeviceServices(),
