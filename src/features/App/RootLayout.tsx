@@ -10,6 +10,7 @@ import { StatusBar } from 'expo-status-bar'
 import { useEffect, type ReactElement } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 
+import { useDocumentSync } from '@/features/Regulations/hooks/useDocumentSync'
 import { useColors, useIsDarkScheme } from '@/hooks/useTheme'
 
 import { DatabaseGate } from './DatabaseGate'
@@ -45,6 +46,7 @@ export function RootLayout(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS)
   const isReady = areFontsLoaded || fontError !== null
 
+  useDocumentSync()
   useEffect(() => {
     if (isReady) hideSplashScreen()
   }, [isReady])

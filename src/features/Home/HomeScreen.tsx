@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { SPACING } from '@/constants/theme'
 import { useSpeciesCount } from '@/contexts/bundledContent'
+import { RegulationsCard } from '@/features/Regulations/components/RegulationsCard'
 import { createStylesHook } from '@/hooks/useTheme'
 
 import { CARD_OVERLAP, HomeHeader } from './components/HomeHeader'
@@ -29,6 +30,9 @@ export function HomeScreen(): ReactElement {
       >
         <HomeHeader />
         <View style={styles.tiles}>
+          <View style={styles.fullWidth}>
+            <RegulationsCard />
+          </View>
           <HomeTile
             href="/fish"
             title="Fish ID"
@@ -71,6 +75,7 @@ const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     screen: { backgroundColor: colors.background, flex: 1 },
     statusBar: { backgroundColor: colors.header, left: 0, position: 'absolute', right: 0, top: 0 },
+    fullWidth: { width: '100%' },
     tiles: {
       flexDirection: 'row',
       flexWrap: 'wrap',

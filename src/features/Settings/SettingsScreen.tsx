@@ -5,6 +5,7 @@ import { Screen } from '@/components/Screen'
 import { TabHeader } from '@/components/ScreenHeader'
 import { Section } from '@/components/Section'
 import { SPACING } from '@/constants/theme'
+import { StorageCard } from '@/features/Regulations/components/StorageCard'
 
 import { AboutCard } from './components/AboutCard'
 import { CrashReportsCard } from './components/CrashReportsCard'
@@ -16,6 +17,7 @@ export function SettingsScreen(): ReactElement {
       <TabHeader title="Settings" />
       <ScrollView contentContainerStyle={styles.content}>
         <PreferencesCard />
+        <StorageCard />
         <CrashReportsCard />
         <Section title="About">
           <AboutCard />

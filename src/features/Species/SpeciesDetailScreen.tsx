@@ -18,6 +18,7 @@ import { ZoomDialog } from '@/components/ZoomDialog'
 import { SPACING } from '@/constants/theme'
 import { useSpecies } from '@/contexts/bundledContent'
 import type { Species } from '@/domain/species/species'
+import { SpeciesLimits } from '@/features/Regulations/components/SpeciesLimits'
 import { createStylesHook } from '@/hooks/useTheme'
 
 import { CATEGORY_LABELS } from './categoryLabels'
@@ -80,6 +81,7 @@ function SpeciesDetail({ species }: { species: Species }): ReactElement {
               </Text>
             )}
           </View>
+          <SpeciesLimits speciesId={species.id} />
           {species.protection === 'everywhere' && (
             <Notice tone="error" icon={Ban} message="This fish may not be kept anywhere in the Gulf. Release it." />
           )}
