@@ -64,7 +64,8 @@ function parseRecords(filePath: string): TableRow<string[]>[] {
       .map((cells, index) => ({ rowNumber: index + 1, value: cells.map(cell => cell.trim()) }))
       .filter(row => row.value.some(cell => cell !== ''))
   } catch (error) {
-    if (error instanceof CsvError) throw new ContentError(`${filePath}: ${error.message}`)
+    if (error instanceof CsvError)
+      throw new ContentError(`${filePath}: not valid comma-separated text: ${error.message}`)
     throw error
   }
 }

@@ -9,6 +9,7 @@ boundary:
       the federal limit, or check with the agency.
     - 'Sources differ: an undated copy of the state card says 9 miles, and a second-hand source says 3 nautical miles.'
     - Beyond state waters, use the Federal waters summary.
+confirmationReason: second-hand sources
 topics:
   - title: Licenses and permits
     items:

@@ -11,6 +11,7 @@ boundary:
       3 and 9 miles, meet both the state and the federal limit, or check with the agency.'
     - A page marked "Federal waters off Florida" gives a Florida rule that extends offshore. It says nothing about the
       waters off other states.
+confirmationReason: some older sources
 topics:
   - title: Licenses and permits
     items:

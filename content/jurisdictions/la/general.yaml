@@ -9,6 +9,7 @@ boundary:
       the federal limit, or check with the agency.
     - Two second-hand sources give 3 nautical miles.
     - Beyond state waters, use the Federal waters summary.
+confirmationReason: second-hand sources
 topics:
   - title: Licenses and permits
     items:

@@ -9,6 +9,7 @@ boundary:
       the federal limit, or check with the agency.
     - One second-hand source gives 3 nautical miles. Another gives 9 from the barrier islands for for-hire fishing.
     - Beyond state waters, use the Federal waters summary.
+confirmationReason: second-hand sources
 topics:
   - title: Licenses and permits
     items:

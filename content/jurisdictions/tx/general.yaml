@@ -9,6 +9,7 @@ boundary:
     - 'Sources differ on fish from federal waters. The Outdoor Annual applies Texas limits to those held or landed in
       Texas, while 31 TAC 57.972(d) allows landing fish taken lawfully under a federal plan. To be safe, meet both
       limits.'
+confirmationReason: second-hand sources
 topics:
   - title: Licenses and permits
     items:

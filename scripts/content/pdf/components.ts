@@ -57,6 +57,10 @@ export function createWarning(canvas: Canvas, title: string, text?: string): Ele
   return createPanel(canvas, createStack([heading, body], 2), { fill: COLORS.warningTint })
 }
 
+export function createConfirmationMark(canvas: Canvas, reason: string): Element {
+  return createWarning(canvas, `Confirm with the agency: ${reason}`)
+}
+
 export function createLinkButton(canvas: Canvas, label: string, link: LinkTarget, detail?: string): Element {
   const text = createStack([
     createText(canvas, label, { ...TEXT.strong, color: COLORS.link }),

@@ -2,7 +2,15 @@ import type { CatalogEntry } from '../catalog'
 import type { GeneralRules } from '../regulations/generalRules'
 import type { LimitRow } from '../regulations/limits'
 import type { Canvas } from './Canvas'
-import { createBullet, createHeading, createRuleItem, createTitle, createWarning, createWebLink } from './components'
+import {
+  createBullet,
+  createConfirmationMark,
+  createHeading,
+  createRuleItem,
+  createTitle,
+  createWarning,
+  createWebLink
+} from './components'
 import type { Chapter } from './drawDocument'
 import { createText, type Element } from './layout'
 import { createBoundaryDiagram, createZoneMap } from './maps'
@@ -64,7 +72,10 @@ export function createGeneralChapters(
       ...general.boundary.paragraphs.map(text => createText(canvas, text, TEXT.body))
     ]),
     ...(zoneElements.length > 0 ? [createChapter(GENERAL_ANCHORS.zones, 'Zones', zoneElements)] : []),
-    createChapter(GENERAL_ANCHORS.topics, 'Licenses, gear and landing', createTopics(general.topics)),
+    createChapter(GENERAL_ANCHORS.topics, 'Licenses, gear and landing', [
+      ...(general.confirmationReason ? [createConfirmationMark(canvas, general.confirmationReason)] : []),
+      ...createTopics(general.topics)
+    ]),
     createChapter(GENERAL_ANCHORS.measuring, 'How to measure', [
       ...general.measuring.map(item => createRuleItem(canvas, item)),
       ...createMeasuringDiagrams(canvas, rows)

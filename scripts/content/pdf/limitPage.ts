@@ -2,7 +2,7 @@ import { describeLimit, getConfirmationReason } from '../regulations/describeLim
 import type { GeneralRules } from '../regulations/generalRules'
 import type { SpeciesLimit } from '../regulations/limits'
 import type { Canvas } from './Canvas'
-import { createBullet, createIllustration, createTextLink, createWarning } from './components'
+import { createBullet, createConfirmationMark, createIllustration, createTextLink, createWarning } from './components'
 import type { Chapter } from './drawDocument'
 import { GENERAL_ANCHORS } from './generalChapters'
 import { createFigure, createGridRows, createRow, createStack, createText, measureStack, type Element } from './layout'
@@ -97,7 +97,7 @@ function createSourceNote(canvas: Canvas, { rows }: SpeciesLimit): Element {
 
   return createStack(
     [
-      reasons && createWarning(canvas, `Confirm with the agency: ${reasons}`),
+      reasons && createConfirmationMark(canvas, reasons),
       createText(canvas, `Source: ${credits}. ${remarks}`.trim(), TEXT.caption),
       createTextLink(canvas, 'License, gear and landing rules apply too', TEXT.label, {
         anchor: GENERAL_ANCHORS.topics

@@ -28,6 +28,8 @@ const generalRulesSchema = z.strictObject({
   boundary: z.strictObject({ line: textSchema, paragraphs: z.array(textSchema).min(1) }),
   zones: topicsSchema.default([]),
   zoneMap: zoneMapSchema.optional(),
+  /** Why the angler should confirm the topics with the agency. */
+  confirmationReason: textSchema.optional(),
   topics: topicsSchema,
   measuring: itemsSchema,
   /** Sources of this file's rules; those of the limits are in limits.csv. */

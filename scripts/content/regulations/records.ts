@@ -2,6 +2,7 @@ import { z } from 'zod'
 
 import type { Species } from '@/domain/species/species'
 
+import { ContentError } from '../ContentError'
 import { readTable } from '../readTable'
 import {
   createOptionalCell,
@@ -12,9 +13,14 @@ import {
   textCell
 } from './cells'
 
+const THOUSANDS_SEPARATOR = /(?<=^[1-9]),(?=\d{3}(\.|$))/
+
 const recordCellsSchema = z.object({
   name: requiredTextCell,
-  weight_lb: positiveNumberCell,
+  weight_lb: z
+    .string()
+    .transform(text => text.replace(THOUSANDS_SEPARATOR, ''))
+    .pipe(positiveNumberCell),
   length_in: createOptionalCell(positiveNumberCell),
   girth_in: createOptionalCell(positiveNumberCell),
   year: createOptionalCell(z.string().regex(/^\d{4}$/, 'expected a four-digit year')),
@@ -28,5 +34,7 @@ const recordCellsSchema = z.object({
 export type RecordRow = z.infer<typeof recordCellsSchema> & { species_id: Species[] }
 
 export function loadRecords(filePath: string, speciesById: Map<string, Species>): RecordRow[] {
-  return readTable(filePath, recordCellsSchema.extend({ species_id: createSpeciesCell(speciesById) }))
+  const records = readTable(filePath, recordCellsSchema.extend({ species_id: createSpeciesCell(speciesById) }))
+  if (records.length === 0) throw new ContentError(`${filePath}: the table has no rows`)
+  return records
 }
