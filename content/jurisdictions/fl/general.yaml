@@ -48,9 +48,10 @@ zones:
         text: Everywhere else.
   - title: Hogfish zones
     items:
-      - text:
-          Cape Sable (25°09' N in the federal code) divides the northern zone from the southern zone, which includes the
-          Keys.
+      - name: North of Cape Sable
+        text: The line is at Cape Sable, which the federal code puts at 25°09' N.
+      - name: South of Cape Sable and the Keys
+        text: South of that line.
   - title: Barracuda zones
     items:
       - name: Collier and Monroe counties

@@ -124,6 +124,19 @@ test("Florida's red drum page shows the slot of 18–27 in and every zone", () =
   expect(text).toContain('Tampa Bay, Sarasota Bay, Charlotte Harbor, Southwest Vessel limit 2')
 })
 
+test.each([
+  ['common-snook', 'Snook, red drum and seatrout zones'],
+  ['gag', 'Grouper zones'],
+  ['permit', 'Permit zones'],
+  ['hogfish', 'Hogfish zones'],
+  ['great-barracuda', 'Barracuda zones']
+])("Florida's %s page links to its own zones", (speciesId, heading) => {
+  const { pages, speciesPages } = getDocument('FL')
+  const link = pages[speciesPages[speciesId] - 1].links.find(({ text }) => text.includes('see the zones'))
+
+  expect(pages[link.pageNumber - 1].text).toContain(heading)
+})
+
 test('a species with no stated limits is never printed as open or unlimited', () => {
   const text = getSpeciesText('LA', 'sheepshead')
 

@@ -19,7 +19,7 @@ import { TEXT } from './style'
 
 export const GENERAL_ANCHORS = {
   boundary: 'boundary',
-  zones: 'zones',
+
   topics: 'topics',
   measuring: 'measuring',
   sources: 'sources'
@@ -42,6 +42,10 @@ const READING_GUIDE = [
   { name: 'Confirm with the agency', text: 'The source is second-hand, undated or older than 2025.' }
 ]
 
+export function getTopicAnchor(title: string): string {
+  return `topic:${title}`
+}
+
 /** The chapters that are not about one species. */
 export function createGeneralChapters(
   canvas: Canvas,
@@ -55,7 +59,7 @@ export function createGeneralChapters(
 
   function createTopics(topics: GeneralRules['topics']): Element[] {
     return topics.flatMap(({ title, items }) => [
-      createHeading(canvas, title),
+      { ...createHeading(canvas, title), anchor: getTopicAnchor(title) },
       ...items.map(item => createRuleItem(canvas, item))
     ])
   }
@@ -71,7 +75,7 @@ export function createGeneralChapters(
       createBoundaryDiagram(canvas, entry.jurisdictionId, general),
       ...general.boundary.paragraphs.map(text => createText(canvas, text, TEXT.body))
     ]),
-    ...(zoneElements.length > 0 ? [createChapter(GENERAL_ANCHORS.zones, 'Zones', zoneElements)] : []),
+    ...(zoneElements.length > 0 ? [createChapter('zones', 'Zones', zoneElements)] : []),
     createChapter(GENERAL_ANCHORS.topics, 'Licenses, gear and landing', [
       ...(general.confirmationReason ? [createConfirmationMark(canvas, general.confirmationReason)] : []),
       ...createTopics(general.topics)

@@ -4,7 +4,7 @@ import type { SpeciesLimit } from '../regulations/limits'
 import type { Canvas } from './Canvas'
 import { createBullet, createConfirmationMark, createIllustration, createTextLink, createWarning } from './components'
 import type { Chapter } from './drawDocument'
-import { GENERAL_ANCHORS } from './generalChapters'
+import { GENERAL_ANCHORS, getTopicAnchor } from './generalChapters'
 import { createFigure, createGridRows, createRow, createStack, createText, measureStack, type Element } from './layout'
 import { createSharedFacts, createZoneCard } from './limitFacts'
 import { formatSpeciesName, getLimitAnchor } from './speciesIndex'
@@ -44,9 +44,12 @@ export function createLimitPage(
 function createLimitTitle(canvas: Canvas, { name, rows }: SpeciesLimit, general: GeneralRules): Element {
   const style = name.length <= SHORT_NAME_MAX_LENGTH ? TEXT.title : { ...TEXT.title, size: 23 }
   const zoneText = rows.length === 1 ? rows[0]?.zone : undefined
+  const zoneTopic = general.zones.find(({ items }) => items.some(item => rows.some(row => row.zone === item.name)))
   const subtitle =
-    !zoneText && general.zones.length > 0
-      ? createTextLink(canvas, 'Varies by zone: see the zones', TEXT.strong, { anchor: GENERAL_ANCHORS.zones })
+    !zoneText && zoneTopic
+      ? createTextLink(canvas, 'Varies by zone: see the zones', TEXT.strong, {
+          anchor: getTopicAnchor(zoneTopic.title)
+        })
       : createText(canvas, zoneText ?? 'Find your rule below', { ...TEXT.strong, color: COLORS.secondaryText })
 
   return createStack([createText(canvas, name, style), subtitle])
