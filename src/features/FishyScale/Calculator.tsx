@@ -12,7 +12,7 @@ import { CalculatorLinks } from './CalculatorLinks'
 import { WeighingCard } from './card/WeighingCard'
 import { MeasurementDials } from './dial/MeasurementDials'
 import { SaveEstimateButton } from './SaveEstimateButton'
-import { useIsCompactLayout } from './useIsCompactLayout'
+import { useIsCompactLayout } from './layoutHooks'
 import { useWeighing } from './useWeighing'
 
 /** The readout and Save are always in view; what lies between them scrolls when it does not fit. */
@@ -35,7 +35,7 @@ export function Calculator({ initialSpecies }: { initialSpecies: WeighedSpecies 
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         style={!isCompact && styles.fitted}
-        contentContainerStyle={styles.dials}
+        contentContainerStyle={[styles.dials, isCompact && styles.compactDials]}
       >
         <MeasurementDials weighing={weighing} visibleRowCount={isCompact ? 3 : 5} onChange={updateWeighing} />
         {isLargeText && links}
@@ -54,5 +54,6 @@ const styles = StyleSheet.create({
   expanded: { flexGrow: 1 },
   fitted: { flexGrow: 0 },
   dials: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  compactDials: { paddingVertical: SPACING.xs },
   bottomGap: { marginBottom: SPACING.sm }
 })

@@ -10,7 +10,7 @@ import { findWeighedSpecies, GENERIC_SPECIES } from '@/domain/weight/weighedSpec
 import { useIsLargeText } from '@/hooks/useTextScale'
 
 import { Calculator } from './Calculator'
-import { useIsCompactLayout } from './useIsCompactLayout'
+import { useIsCompactLayout } from './layoutHooks'
 
 const SHEET_HEIGHTS = { full: 744, compact: 560, largeText: 660 }
 

@@ -7,11 +7,10 @@ import { splitWords } from './searchTerms'
 // About three times the longest name. A longer query matches nothing and is not tokenized.
 const MAX_QUERY_LENGTH = 100
 
-function sortByCommonName(speciesList: Species[]): Species[] {
+function sortByCommonName(speciesList: Species[]): { species: Species; sortKey: string }[] {
   return speciesList
     .map(species => ({ species, sortKey: splitWords(species.commonName).join(' ') }))
     .sort((first, second) => Number(first.sortKey > second.sortKey) - Number(first.sortKey < second.sortKey))
-    .map(({ species }) => species)
 }
 
 function intersectMatches(words: string[], findWordMatches: (word: string) => NameMatches): NameMatches {
@@ -62,7 +61,8 @@ function findQueryMatches(index: NameIndex, words: string[]): NameMatches {
 }
 
 export function createSpeciesSearchIndex(speciesList: Species[]): SpeciesSearchIndex {
-  const sortedSpecies = sortByCommonName(speciesList)
+  const entries = sortByCommonName(speciesList)
+  const sortedSpecies = entries.map(({ species }) => species)
   const allResults = sortedSpecies.map(species => ({ species, matchedName: null }))
   let index: NameIndex | undefined
 
@@ -74,13 +74,15 @@ export function createSpeciesSearchIndex(speciesList: Species[]): SpeciesSearchI
 
     index ??= buildNameIndex(sortedSpecies)
     const matches = findQueryMatches(index, words)
+    const phrase = words.join(' ')
 
     // A bucket sort by rank keeps the A–Z order within each rank.
     const resultsByRank: SpeciesSearchResult[][] = []
-    sortedSpecies.forEach((species, speciesIndex) => {
+    entries.forEach(({ species, sortKey }, speciesIndex) => {
       const match = matches.get(speciesIndex)
       if (!match) return
-      const results = (resultsByRank[match.rank] ??= [])
+      // Within a rank, a common name that contains the phrase comes first: "trout" lists seatrouts before a catfish.
+      const results = (resultsByRank[2 * match.rank + (sortKey.includes(phrase) ? 0 : 1)] ??= [])
       results.push({ species, matchedName: match.isCommonNameMatch ? null : match.otherName })
     })
 

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image'
-import { useState, type ReactElement } from 'react'
+import { useId, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import Svg, { Path } from 'react-native-svg'
+import Svg, { Defs, Path, RadialGradient, Rect, Stop } from 'react-native-svg'
 
 import { Text } from '@/components/Text'
 import { SPACING } from '@/constants/theme'
@@ -39,6 +39,7 @@ export function FishDiagram({ species }: { species: WeighedSpecies }): ReactElem
     >
       {layout && (
         <>
+          <Glow />
           <Image source={image} contentFit="contain" accessibilityLabel="" style={[styles.image, layout.imageFrame]} />
           <TapeLines layout={layout} />
           <View
@@ -53,6 +54,27 @@ export function FishDiagram({ species }: { species: WeighedSpecies }): ReactElem
           </View>
         </>
       )}
+    </View>
+  )
+}
+
+/** Lifts dark backs and fins off the navy card. */
+function Glow(): ReactElement {
+  const colors = useColors()
+  const styles = useStyles()
+  const gradientId = useId()
+
+  return (
+    <View style={styles.glow}>
+      <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
+        <Defs>
+          <RadialGradient id={gradientId}>
+            <Stop offset={0.3} stopColor={colors.onHeaderSecondary} stopOpacity={0.24} />
+            <Stop offset={1} stopColor={colors.onHeaderSecondary} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        <Rect width={1} height={1} fill={`url(#${gradientId})`} />
+      </Svg>
     </View>
   )
 }
@@ -84,6 +106,7 @@ function TapeLines({ layout: { length, girth } }: { layout: DiagramLayout }): Re
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     diagram: { flexGrow: 1, marginHorizontal: SPACING.lg, marginTop: SPACING.md, minHeight: 72 },
+    glow: { bottom: SPACING.sm, left: -SPACING.xxl, position: 'absolute', right: -SPACING.xxl, top: -SPACING.md },
     image: { position: 'absolute' },
     captionBand: {
       alignItems: 'center',

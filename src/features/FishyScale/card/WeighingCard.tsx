@@ -33,6 +33,7 @@ export function WeighingCard({
   const colors = useColors()
   const styles = useStyles()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
+  const isProtected = species.protection === 'everywhere'
 
   return (
     <View style={[styles.card, style]}>
@@ -52,9 +53,11 @@ export function WeighingCard({
       </Pressable>
       {hasDiagram && <FishDiagram species={species} />}
       <WeightReadout weightLb={weightLb} />
-      {species.isWeightRough && <Caution icon={Info} message="Only a rough guess for this body shape." />}
-      {species.protection === 'everywhere' && (
-        <Caution icon={ShieldAlert} message="Release it. Keep it in the water." />
+      {(species.isWeightRough || isProtected) && (
+        <View style={styles.cautions}>
+          {species.isWeightRough && <Caution icon={Info} message="Only a rough guess for this body shape." />}
+          {isProtected && <Caution icon={ShieldAlert} message="Protected. Release it in the water." />}
+        </View>
       )}
       {isPickerOpen && (
         <SpeciesPicker
@@ -86,7 +89,13 @@ function Caution({ icon: Icon, message }: { icon: LucideIcon; message: string })
 
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
-    card: { backgroundColor: colors.header, borderRadius: RADIUS.card, overflow: 'hidden' },
+    card: {
+      backgroundColor: colors.header,
+      borderColor: `${colors.onHeaderSecondary}22`,
+      borderRadius: RADIUS.card,
+      borderWidth: 1,
+      overflow: 'hidden'
+    },
     speciesRow: {
       alignItems: 'center',
       borderBottomColor: `${colors.onHeaderSecondary}33`,
@@ -99,13 +108,7 @@ const useStyles = createStylesHook(colors =>
     },
     pressed: { opacity: PRESSED_OPACITY },
     fill: { flex: 1 },
-    caution: {
-      alignItems: 'center',
-      backgroundColor: colors.tape,
-      flexDirection: 'row',
-      gap: 6,
-      paddingHorizontal: SPACING.md,
-      paddingVertical: SPACING.xs
-    }
+    cautions: { backgroundColor: colors.tape, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
+    caution: { alignItems: 'center', flexDirection: 'row', gap: 6 }
   })
 )

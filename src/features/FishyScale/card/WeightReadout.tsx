@@ -3,10 +3,12 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Text } from '@/components/Text'
-import { SPACING, TEXT_VARIANTS } from '@/constants/theme'
+import { SPACING } from '@/constants/theme'
 import { useSettings } from '@/contexts/settings'
 import { formatPoundsAndOunces, formatWeightParts } from '@/domain/weight/formatWeight'
 import { useColors } from '@/hooks/useTheme'
+
+import { useIsNarrowLayout } from '../layoutHooks'
 
 type WeightReadoutProps = {
   /** Null when the girth exceeds the length. */
@@ -23,16 +25,19 @@ export function WeightReadout({ weightLb }: WeightReadoutProps): ReactElement {
 
 function Weight({ weightLb }: { weightLb: number }): ReactElement {
   const { units } = useSettings()
+  const isNarrow = useIsNarrowLayout()
   const { amount, unit } = formatWeightParts(weightLb, units)
 
   return (
     <>
-      <Text variant="readout" color="onHeader" maxScale={1} isTabular>
-        {amount}
-        <Text variant="section" color="onHeader" maxScale={1} style={styles.unit}>
+      <View style={styles.figure}>
+        <Text variant="readout" color="onHeader" maxScale={1} isTabular style={isNarrow && styles.narrowAmount}>
+          {amount}
+        </Text>
+        <Text variant="section" color="onHeader" maxScale={1}>
           {` ${unit}`}
         </Text>
-      </Text>
+      </View>
       <View style={styles.details}>
         {units === 'imperial' && (
           <Text variant="heading" color="onHeader" maxScale={1.15} isTabular>
@@ -74,8 +79,8 @@ const styles = StyleSheet.create({
     paddingBottom: 6,
     paddingHorizontal: SPACING.lg
   },
-  // On a phone, a nested text with a smaller line height clips the figure.
-  unit: { lineHeight: TEXT_VARIANTS.readout.lineHeight },
+  figure: { alignItems: 'baseline', flexDirection: 'row' },
+  narrowAmount: { fontSize: 48 },
   details: { alignItems: 'flex-end', flex: 1, paddingBottom: 6 },
   warning: { alignItems: 'center', alignSelf: 'center', flex: 1, flexDirection: 'row', gap: SPACING.md, paddingTop: 6 },
   warningText: { flex: 1 }

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { SPACING } from '@/constants/theme'
 import type { Weighing } from '@/domain/estimates/catchEstimate'
 
+import { useIsNarrowLayout } from '../layoutHooks'
 import { LENGTH_TYPE_LABELS } from '../lengthTypeLabels'
 import { Dial } from './Dial'
 import type { VisibleRowCount } from './drumGeometry'
-
-// A narrower window cannot fit three full-size buttons under each wheel; a tap on the value opens typed entry.
-const MIN_WIDTH_FOR_ENTRY_BUTTON = 356
 
 type MeasurementDialsProps = {
   weighing: Weighing
@@ -18,7 +16,8 @@ type MeasurementDialsProps = {
 }
 
 export function MeasurementDials({ weighing, visibleRowCount, onChange }: MeasurementDialsProps): ReactElement {
-  const hasEntryButton = useWindowDimensions().width >= MIN_WIDTH_FOR_ENTRY_BUTTON
+  // Without the button, a tap on the value still opens typed entry.
+  const hasEntryButton = !useIsNarrowLayout()
 
   return (
     <View style={styles.dials}>

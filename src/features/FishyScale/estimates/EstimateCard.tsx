@@ -40,7 +40,7 @@ export function EstimateCard({ estimate, onEdit, onDelete }: EstimateCardProps):
         <View style={styles.summary}>
           {!isLargeText && <FishThumbnail speciesId={estimate.speciesId} />}
           <View style={styles.figures}>
-            <View style={styles.names}>
+            <View style={isLargeText ? styles.stackedNames : styles.names}>
               <Text variant="heading">{estimate.speciesName}</Text>
               <Text variant="secondary" color="textSecondary">
                 {formatSize(estimate, units)}
@@ -57,7 +57,7 @@ export function EstimateCard({ estimate, onEdit, onDelete }: EstimateCardProps):
         {estimate.note !== '' && <Text numberOfLines={3}>{estimate.note}</Text>}
       </Pressable>
       <View style={styles.footer}>
-        <Text variant="secondary" color="textSecondary" style={styles.date}>
+        <Text variant="secondary" color="textSecondary" maxScale={1.5} style={styles.date}>
           {formatEstimateDate(estimate)}
         </Text>
         <IconButton icon={Pencil} label={`Edit ${estimate.speciesName}, ${weight}`} onPress={() => onEdit(estimate)} />
@@ -79,6 +79,7 @@ const useStyles = createStylesHook(colors =>
     summary: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
     figures: { alignItems: 'center', columnGap: SPACING.sm, flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
     names: { flexBasis: 130, flexGrow: 1 },
+    stackedNames: { width: '100%' },
     footer: {
       alignItems: 'center',
       borderTopColor: colors.border,

@@ -31,7 +31,7 @@ import {
 
 import { WeighingCard } from '../card/WeighingCard'
 import { MeasurementDials } from '../dial/MeasurementDials'
-import { useIsCompactLayout } from '../useIsCompactLayout'
+import { useIsCompactLayout } from '../layoutHooks'
 import { useWeighing } from '../useWeighing'
 import { DeleteEstimateDialog } from './DeleteEstimateDialog'
 import { formatEstimateDate } from './formatEstimateDate'

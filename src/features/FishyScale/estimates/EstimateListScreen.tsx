@@ -50,11 +50,7 @@ function EstimateList(): ReactElement {
 
   if (totalCount === 0) {
     return (
-      <MessageView
-        icon={Scale}
-        title="No estimates yet"
-        message="Dial in a catch and save it, and it will be kept here."
-      >
+      <MessageView icon={Scale} title="No estimates yet" message="Dial in a catch and save it to keep it here.">
         <Button label="Weigh a fish" onPress={() => router.dismissTo('/fishy-scale')} />
       </MessageView>
     )

@@ -49,6 +49,10 @@ describe('searchSpecies', () => {
     expect(searchNames('whiting')).toEqual(['Gulf Kingfish', 'Southern Kingfish'])
   })
 
+  it('lists the seatrouts before other fish nicknamed trout', () => {
+    expect(searchNames('trout').slice(0, 3)).toEqual(['Spotted Seatrout', 'Sand Seatrout', 'Silver Seatrout'])
+  })
+
   it('leaves out fuzzy matches when there is an exact one', () => {
     expect(searchNames('ling')).toEqual(['Cobia'])
   })
