@@ -1,0 +1,1 @@
+export { KnotListScreen as default } from '@/features/Knots/KnotListScreen'

@@ -1,0 +1,1 @@
+export { KnotDetailScreen as default } from '@/features/Knots/KnotDetailScreen'

@@ -1,0 +1,37 @@
+import knotContent from '@assets/content/knots.json'
+import { KNOT_IMAGES } from '@assets/illustrations/knots'
+
+import { groupKnotsByJob, LINE_TYPES } from '../knot'
+
+const knots = knotContent.items
+const listIds = groups => groups.map(group => [group.job, group.knots.map(knot => knot.id)])
+
+test('the eight knots are grouped by job', () => {
+  expect(listIds(groupKnotsByJob(knots, 'all'))).toEqual([
+    ['lineToHook', ['improved-clinch', 'palomar', 'uni', 'snell']],
+    ['lineToLine', ['double-uni', 'surgeons']],
+    ['loop', ['non-slip-loop', 'dropper-loop']]
+  ])
+})
+
+test('a job with no knot for the line is left out', () => {
+  expect(listIds(groupKnotsByJob(knots, 'braid'))).toEqual([
+    ['lineToHook', ['palomar', 'uni']],
+    ['lineToLine', ['double-uni']]
+  ])
+})
+
+test.each(knots)('$name has four to six described steps, and ends on the finished knot', ({ steps }) => {
+  expect([4, 5, 6]).toContain(steps.filter(step => step.caption && step.imageDescription).length)
+  expect(steps.at(-1).imageDescription).toMatch(/^The finished knot/)
+})
+
+test('the knots name exactly the known line types', () => {
+  expect(new Set(knots.flatMap(knot => knot.lineTypes))).toEqual(new Set(LINE_TYPES))
+})
+
+test('the bundled pictures are exactly those that the knots name', () => {
+  const imageUrls = knots.flatMap(knot => [...knot.steps.map(step => step.imageUrl), knot.thumbUrl])
+
+  expect(Object.keys(KNOT_IMAGES)).toEqual(imageUrls)
+})

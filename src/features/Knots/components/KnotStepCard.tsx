@@ -1,0 +1,81 @@
+import { Image } from 'expo-image'
+import ZoomIn from 'lucide-react-native/icons/zoom-in'
+import { useState, type ReactElement } from 'react'
+import { Pressable, StyleSheet, View } from 'react-native'
+
+import { Card } from '@/components/Card'
+import { Text } from '@/components/Text'
+import { ZoomDialog } from '@/components/ZoomDialog'
+import { PRESSED_OPACITY, RADIUS, SPACING } from '@/constants/theme'
+import type { KnotStep } from '@/domain/knots/knot'
+import { createStylesHook, useColors } from '@/hooks/useTheme'
+
+import { getKnotImage } from '../knotContent'
+
+type KnotStepCardProps = { step: KnotStep; stepNumber: number; stepCount: number }
+
+export function KnotStepCard({ step, stepNumber, stepCount }: KnotStepCardProps): ReactElement {
+  const colors = useColors()
+  const styles = useStyles()
+  const [isZoomed, setIsZoomed] = useState(false)
+  const { source, aspectRatio } = getKnotImage(step.imageUrl)
+  const title = `Step ${stepNumber} of ${stepCount}`
+
+  return (
+    <Card>
+      <Pressable
+        role="button"
+        aria-label={`Zoom step ${stepNumber}. ${step.imageDescription}`}
+        onPress={() => setIsZoomed(true)}
+        style={({ pressed }) => [styles.picture, pressed && styles.pressed]}
+      >
+        <Image source={source} contentFit="contain" accessibilityLabel="" style={{ aspectRatio }} />
+        <View style={styles.zoomIcon}>
+          <ZoomIn color={colors.textSecondary} size={18} />
+        </View>
+      </Pressable>
+      <View accessible role="group" aria-label={`${title}. ${step.caption}`} style={styles.captionRow}>
+        <View style={[styles.number, stepNumber === stepCount && styles.lastNumber]}>
+          <Text variant="bodyStrong" color={stepNumber === stepCount ? 'onAccent' : 'onSelected'} maxScale={1.2}>
+            {stepNumber}
+          </Text>
+        </View>
+        <Text variant="bodyStrong" style={styles.caption}>
+          {step.caption}
+        </Text>
+      </View>
+      {isZoomed && (
+        <ZoomDialog title={title} caption={step.caption} aspectRatio={aspectRatio} onClose={() => setIsZoomed(false)}>
+          <Image
+            accessible
+            source={source}
+            contentFit="contain"
+            // A downscaled bitmap would blur under zoom.
+            allowDownscaling={false}
+            accessibilityLabel={step.imageDescription}
+            style={StyleSheet.absoluteFill}
+          />
+        </ZoomDialog>
+      )}
+    </Card>
+  )
+}
+
+const useStyles = createStylesHook(colors =>
+  StyleSheet.create({
+    picture: { backgroundColor: colors.sandSurface },
+    pressed: { opacity: PRESSED_OPACITY },
+    zoomIcon: { position: 'absolute', right: 6, top: 6 },
+    captionRow: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
+    number: {
+      alignItems: 'center',
+      backgroundColor: colors.selected,
+      borderRadius: RADIUS.pill,
+      height: 30,
+      justifyContent: 'center',
+      width: 30
+    },
+    lastNumber: { backgroundColor: colors.accent },
+    caption: { alignSelf: 'center', flex: 1 }
+  })
+)
