@@ -1,0 +1,1 @@
+export { MeasurementSheet as default } from '@/features/Measurement/MeasurementSheet'
