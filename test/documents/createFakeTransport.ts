@@ -7,6 +7,7 @@ import { getEditionBytes } from './testEditions'
 export type FakeTransfer = {
   request: TransferRequest
   isRunning: boolean
+  isCancelled: boolean
   /** Appends to the file, up to `share` of the edition. */
   sendShare: (share: number) => void
   complete: () => void
@@ -38,6 +39,7 @@ export function createFakeTransport({ contents }: FakeDisk): FakeTransport {
       const transfer: FakeTransfer = {
         request,
         isRunning: true,
+        isCancelled: false,
         sendShare(share) {
           const partialBytes = contents.get(request.fileName) ?? Buffer.alloc(0)
           const nextBytes = bytes.subarray(partialBytes.length, Math.floor(bytes.length * share))
@@ -62,7 +64,7 @@ export function createFakeTransport({ contents }: FakeDisk): FakeTransport {
           transfer.isRunning = false
           return null
         },
-        cancel: () => (transfer.isRunning = false)
+        cancel: () => void Object.assign(transfer, { isRunning: false, isCancelled: true })
       }
     }
   }

@@ -33,7 +33,7 @@ export function createEdition(
     sourceUrl: 'https://agency.test/rules',
     remoteUrl,
     version: `r${revision}`,
-    editionDate: `2026-07-${String(revision).padStart(2, '0')}`,
+    editionDate: new Date(Date.UTC(2026, 6, revision)).toISOString().slice(0, 10),
     sizeBytes: EDITION_SIZE_BYTES,
     sha256: computeSha256(getEditionBytes(remoteUrl)),
     ...(kind === 'regulations' && { speciesPages: { 'red-drum': revision + 2 } })

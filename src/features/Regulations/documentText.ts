@@ -7,8 +7,6 @@ import type { DownloadSummary } from '@/domain/documents/summarizeLibrary'
 
 export const REFERENCE_NOTICE = 'For reference only. The official agency text prevails.'
 
-export const KIND_LABELS: Record<PublishedDocument['kind'], string> = { regulations: 'Regulations', records: 'Records' }
-
 export const ORIGIN_LABELS: Record<PublishedDocument['origin'], string> = {
   summary: 'Tailspot summary',
   agency: 'Agency document'

@@ -9,27 +9,21 @@ import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme'
 import type { DocumentSummary } from '@/domain/documents/summarizeLibrary'
 import { createStylesHook, useColors } from '@/hooks/useTheme'
 
-import { formatBytes, formatDate, getDocumentName, KIND_LABELS, ORIGIN_LABELS } from '../documentText'
-
-type DocumentRowProps = {
-  summary: DocumentSummary
-  /** False when the jurisdiction has several documents of this kind, which only their titles tell apart. */
-  isOnlyOfKind: boolean
-}
+import { formatBytes, formatDate, getShortName, ORIGIN_LABELS } from '../documentText'
 
 function getWarning({ isDamaged, published }: DocumentSummary): string | null {
   if (isDamaged) return 'This file won’t open'
   return published ? null : 'No longer published'
 }
 
-export function DocumentRow({ summary, isOnlyOfKind }: DocumentRowProps): ReactElement {
+export function DocumentRow({ summary }: { summary: DocumentSummary }): ReactElement {
   const router = useRouter()
   const colors = useColors()
   const styles = useStyles()
   const { edition } = summary
   const details = `${ORIGIN_LABELS[edition.origin]} · ${formatDate(edition.editionDate)} · ${formatBytes(edition.sizeBytes)}`
   const warning = getWarning(summary)
-  const name = isOnlyOfKind ? getDocumentName(edition) : edition.title
+  const name = `${getShortName(edition.jurisdictionId)} ${edition.title}`
 
   return (
     <Pressable
@@ -42,7 +36,7 @@ export function DocumentRow({ summary, isOnlyOfKind }: DocumentRowProps): ReactE
         <FileText color={colors.textSecondary} size={22} />
       </View>
       <View style={styles.texts}>
-        <Text variant="bodyStrong">{isOnlyOfKind ? KIND_LABELS[edition.kind] : edition.title}</Text>
+        <Text variant="bodyStrong">{edition.title}</Text>
         <Text variant="secondary" color="textSecondary">
           {details}
         </Text>

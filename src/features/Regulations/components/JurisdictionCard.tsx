@@ -47,13 +47,7 @@ export function JurisdictionCard({ summary, onToggle, onRefresh }: JurisdictionC
           {!isLargeText && <JurisdictionOutline id={id} size={40} isActive={isSelected} />}
         </View>
         {savedDocuments.map(documentSummary => (
-          <DocumentRow
-            key={documentSummary.edition.id}
-            summary={documentSummary}
-            isOnlyOfKind={
-              savedDocuments.filter(({ edition }) => edition.kind === documentSummary.edition.kind).length === 1
-            }
-          />
+          <DocumentRow key={documentSummary.edition.id} summary={documentSummary} />
         ))}
       </Card>
     </View>
