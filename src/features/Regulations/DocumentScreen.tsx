@@ -12,6 +12,7 @@ import { findDocumentSummary } from '@/domain/documents/summarizeLibrary'
 
 import { DocumentReader } from './components/DocumentReader'
 import { LibraryGate } from './components/LibraryGate'
+import { ViewerFooter } from './components/ViewerFooter'
 
 export function DocumentScreen(): ReactElement {
   const router = useRouter()
@@ -45,6 +46,7 @@ export function DocumentScreen(): ReactElement {
               <Button label="Go to Regulations" onPress={() => router.dismissTo('/regulations')} />
             </MessageView>
           </LibraryGate>
+          <ViewerFooter />
         </>
       )}
     </Screen>

@@ -1,8 +1,6 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import { useState, type ReactElement } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
-import { Button } from '@/components/Button'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { Screen } from '@/components/Screen'
 import { TabHeader } from '@/components/ScreenHeader'
@@ -16,6 +14,7 @@ import {
   type JurisdictionSummary
 } from '@/domain/documents/summarizeLibrary'
 
+import { CheckButton } from './components/CheckButton'
 import { CheckResultNotice } from './components/CheckResultNotice'
 import { CommandFailureNotice } from './components/CommandFailureNotice'
 import { JurisdictionCard } from './components/JurisdictionCard'
@@ -46,18 +45,7 @@ export function RegulationsScreen(): ReactElement {
 
   return (
     <Screen>
-      <TabHeader
-        title="Regulations"
-        accessory={
-          <Button
-            variant="link"
-            icon={RefreshCw}
-            label={isChecking ? 'Checking…' : 'Check for updates'}
-            isDisabled={isChecking}
-            onPress={startCheck}
-          />
-        }
-      />
+      <TabHeader title="Regulations" accessory={<CheckButton isChecking={isChecking} onPress={startCheck} />} />
       {/* Outside the list, so that a result is seen wherever the list is scrolled to. */}
       <View style={styles.results}>
         {checkStatus !== 'idle' && !isChecking && (

@@ -25,9 +25,9 @@ export const FAILURE_LABELS: Record<DownloadFailure['reason'], string> = {
 export function getFailureAdvice({ failure, neededBytes }: DownloadSummary): string | null {
   switch (failure?.reason) {
     case 'storage':
-      return `Free up ${formatBytes(neededBytes)} on your phone, then retry.`
+      return `Free up ${formatBytes(neededBytes)} of space and retry.`
     case 'write':
-      return 'Free up some space on your phone, then retry.'
+      return 'Free up some space and retry.'
     case 'verification':
       return 'If this Wi-Fi has a sign-in page, sign in and retry.'
     default:

@@ -1,7 +1,8 @@
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import type { ReactElement } from 'react'
+import { useEffect, type ComponentProps, type ReactElement } from 'react'
+import { AccessibilityInfo } from 'react-native'
 
 import { Notice } from '@/components/Notice'
 import type { CheckResult } from '@/domain/documents/createUpdateChecker'
@@ -17,8 +18,19 @@ const FAILURE_MESSAGES: Record<Exclude<CheckResult, 'accepted'>, string> = {
 
 type CheckResultNoticeProps = { result: CheckResult; outdatedIds: JurisdictionId[] }
 
-export function CheckResultNotice({ result, outdatedIds }: CheckResultNoticeProps): ReactElement {
-  if (result !== 'accepted') return <Notice tone="error" icon={TriangleAlert} message={FAILURE_MESSAGES[result]} />
-  if (outdatedIds.length === 0) return <Notice tone="success" icon={CircleCheck} message="Everything is up to date." />
-  return <Notice tone="warning" icon={CircleArrowDown} message={`New edition for ${joinNames(outdatedIds)}.`} />
+function describeResult({ result, outdatedIds }: CheckResultNoticeProps): ComponentProps<typeof Notice> {
+  if (result !== 'accepted') return { tone: 'error', icon: TriangleAlert, message: FAILURE_MESSAGES[result] }
+  if (outdatedIds.length === 0) return { tone: 'success', icon: CircleCheck, message: 'No updates are waiting.' }
+  return { tone: 'warning', icon: CircleArrowDown, message: `New edition for ${joinNames(outdatedIds)}.` }
+}
+
+export function CheckResultNotice(props: CheckResultNoticeProps): ReactElement {
+  const notice = describeResult(props)
+
+  // iOS has no live regions.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(notice.message)
+  }, [notice.message])
+
+  return <Notice {...notice} />
 }

@@ -19,9 +19,10 @@ import { useColors } from '@/hooks/useTheme'
 import { formatDate, getDocumentName, ORIGIN_LABELS } from '../documentText'
 import { useIsFileVerified } from '../hooks/useIsFileVerified'
 import { EditionNotice } from './EditionNotice'
-import { PageBar, type PagePosition } from './PageBar'
+import { PageControls, type PagePosition } from './PageControls'
 import { StaleNotice } from './StaleNotice'
 import { UnreadableDocumentView } from './UnreadableDocumentView'
+import { ViewerFooter } from './ViewerFooter'
 
 type DocumentReaderProps = { summary: DocumentSummary; saved: SavedDocument; requestedPage: number }
 
@@ -88,11 +89,11 @@ export function DocumentReader({ summary, saved, requestedPage }: DocumentReader
           />
         )}
       </View>
-      <PageBar
-        position={position}
-        hasControls={!isUnreadable}
-        onSelectPage={pageNumber => pdfRef.current?.goToPage(pageNumber)}
-      />
+      <ViewerFooter>
+        {!isUnreadable && (
+          <PageControls position={position} onSelectPage={pageNumber => pdfRef.current?.goToPage(pageNumber)} />
+        )}
+      </ViewerFooter>
     </>
   )
 }

@@ -21,14 +21,15 @@ export function DocumentRow({ summary }: { summary: DocumentSummary }): ReactEle
   const colors = useColors()
   const styles = useStyles()
   const { edition } = summary
-  const details = `${ORIGIN_LABELS[edition.origin]} · ${formatDate(edition.editionDate)} · ${formatBytes(edition.sizeBytes)}`
+  const details = `${ORIGIN_LABELS[edition.origin]} · ${formatDate(edition.editionDate)}`
+  const size = formatBytes(edition.sizeBytes)
   const warning = getWarning(summary)
   const name = `${getShortName(edition.jurisdictionId)} ${edition.title}`
 
   return (
     <Pressable
       role="button"
-      aria-label={[`Open ${name}`, details, warning].filter(Boolean).join('. ')}
+      aria-label={[`Open ${name}`, details, size, warning].filter(Boolean).join('. ')}
       onPress={() => router.navigate(`/documents/${edition.id}`)}
       style={({ pressed }) => [styles.row, pressed && styles.pressed]}
     >
@@ -36,7 +37,14 @@ export function DocumentRow({ summary }: { summary: DocumentSummary }): ReactEle
         <FileText color={colors.textSecondary} size={22} />
       </View>
       <View style={styles.texts}>
-        <Text variant="bodyStrong">{edition.title}</Text>
+        <View style={styles.titleRow}>
+          <Text variant="bodyStrong" style={styles.title}>
+            {edition.title}
+          </Text>
+          <Text variant="secondary" color="textSecondary">
+            {size}
+          </Text>
+        </View>
         <Text variant="secondary" color="textSecondary">
           {details}
         </Text>
@@ -67,6 +75,8 @@ const useStyles = createStylesHook(colors =>
     pressed: { backgroundColor: colors.surfaceMuted },
     // As wide as the checkbox above, so that the names line up.
     icon: { alignItems: 'center', width: 26 },
-    texts: { flex: 1 }
+    texts: { flex: 1 },
+    title: { flexShrink: 1 },
+    titleRow: { alignItems: 'baseline', columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' }
   })
 )

@@ -7,9 +7,9 @@ import { Text } from '@/components/Text'
 import { SPACING } from '@/constants/theme'
 import { JURISDICTION_NAMES } from '@/domain/documents/jurisdictions'
 import type { JurisdictionSummary } from '@/domain/documents/summarizeLibrary'
-import { useIsLargeText } from '@/hooks/useTextScale'
 import { createStylesHook, useColors } from '@/hooks/useTheme'
 
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout'
 import { DocumentRow } from './DocumentRow'
 import { JurisdictionOutline } from './JurisdictionOutline'
 import { JurisdictionStatus } from './JurisdictionStatus'
@@ -19,7 +19,7 @@ type JurisdictionCardProps = { summary: JurisdictionSummary; onToggle: () => voi
 export function JurisdictionCard({ summary, onToggle, onRefresh }: JurisdictionCardProps): ReactElement {
   const colors = useColors()
   const styles = useStyles()
-  const isLargeText = useIsLargeText()
+  const isCompact = useIsCompactLayout()
   const { id, isSelected } = summary
   const savedDocuments = summary.documents.filter(({ saved }) => saved)
 
@@ -44,7 +44,7 @@ export function JurisdictionCard({ summary, onToggle, onRefresh }: JurisdictionC
             </View>
             <JurisdictionStatus summary={summary} onRefresh={onRefresh} />
           </View>
-          {!isLargeText && <JurisdictionOutline id={id} size={40} isActive={isSelected} />}
+          {!(isCompact && isSelected) && <JurisdictionOutline id={id} size={40} isActive={isSelected} />}
         </View>
         {savedDocuments.map(documentSummary => (
           <DocumentRow key={documentSummary.edition.id} summary={documentSummary} />

@@ -3,24 +3,23 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { BottomBar } from '@/components/BottomBar'
 import { Button } from '@/components/Button'
 import { IconButton } from '@/components/IconButton'
-import { Text } from '@/components/Text'
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme'
 
-import { REFERENCE_NOTICE } from '../documentText'
 import { PageDialog } from './PageDialog'
 
 export type PagePosition = { pageNumber: number; pageCount: number }
 
-type PageControlsProps = { position: PagePosition; onSelectPage: (pageNumber: number) => void }
+type PageControlsProps = { position: PagePosition | null; onSelectPage: (pageNumber: number) => void }
 
-function PageControls({ position: { pageNumber, pageCount }, onSelectPage }: PageControlsProps): ReactElement {
+export function PageControls({ position, onSelectPage }: PageControlsProps): ReactElement {
   const [isDialogOpen, setIsDialogOpen] = useState(false)
+  if (!position) return <View style={styles.controls} />
+  const { pageNumber, pageCount } = position
 
   return (
-    <>
+    <View style={styles.controls}>
       <IconButton
         variant="filled"
         icon={ChevronUp}
@@ -50,30 +49,12 @@ function PageControls({ position: { pageNumber, pageCount }, onSelectPage }: Pag
           onDismiss={() => setIsDialogOpen(false)}
         />
       )}
-    </>
-  )
-}
-
-type PageBarProps = Pick<PageControlsProps, 'onSelectPage'> & { position: PagePosition | null; hasControls: boolean }
-
-export function PageBar({ position, hasControls, onSelectPage }: PageBarProps): ReactElement {
-  return (
-    <BottomBar>
-      {hasControls && (
-        <View style={styles.controls}>
-          {position && <PageControls position={position} onSelectPage={onSelectPage} />}
-        </View>
-      )}
-      <Text variant="secondary" color="textSecondary" maxScale={1.3} style={styles.notice}>
-        {REFERENCE_NOTICE}
-      </Text>
-    </BottomBar>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
   // Has its height before the page count is known, so that the PDF is laid out once.
   controls: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md, minHeight: MIN_TARGET_SIZE },
-  pageButton: { flex: 1, paddingHorizontal: SPACING.xs },
-  notice: { textAlign: 'center' }
+  pageButton: { flex: 1, paddingHorizontal: SPACING.xs }
 })
