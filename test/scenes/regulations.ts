@@ -95,6 +95,16 @@ export const scenes: Scene[] = [
     await findUpdate(page)
     await relaunchMuchLater(page, '/')
   }),
+  createFloridaScene('regulations-species-limits', async page => {
+    await downloadJurisdiction(page, 'TX')
+    await downloadJurisdiction(page, 'FED')
+    await openApp(page, '/fish/bonefish')
+    await page.getByRole('button', { name: 'Texas limits' }).waitFor()
+  }),
+  createFloridaScene('regulations-storage', async page => {
+    await openApp(page, '/settings')
+    await page.getByText('Florida regulations and records').scrollIntoViewIfNeeded()
+  }),
   createFloridaScene('document', openFloridaRegulations),
   createFloridaScene('document-species-page', async page => {
     const { speciesPages } = readManifest().documents.find(({ id }) => id === 'fl-regulations') ?? {}

@@ -38,11 +38,14 @@ export function DocumentReader({ summary, saved, requestedPage }: DocumentReader
   const [hasLinkFailed, setHasLinkFailed] = useState(false)
   // iOS raises an exception for a page past the end, so a page not known to exist waits for the page count.
   const [initialPage] = useState(Math.min(requestedPage, getLastKnownPage(edition)))
+  const isJumpPendingRef = useRef(requestedPage > initialPage)
   const isUnreadable = isVerified === false || hasRenderFailed
 
   function handlePageChange(pageNumber: number, pageCount: number): void {
     setPosition({ pageNumber, pageCount })
-    if (!position && requestedPage > initialPage) pdfRef.current?.goToPage(Math.min(requestedPage, pageCount))
+    if (!isJumpPendingRef.current) return
+    isJumpPendingRef.current = false
+    pdfRef.current?.goToPage(Math.min(requestedPage, pageCount))
   }
 
   function openLink(url: string): void {
