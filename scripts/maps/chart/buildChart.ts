@@ -25,6 +25,7 @@ type Tolerance = { vertexArea: number; ringArea: number }
 const DETAIL: Tolerance = { vertexArea: 4.5, ringArea: 20 }
 const OVERVIEW: Tolerance = { vertexArea: 160, ringArea: 500 }
 const NEIGHBORING: Tolerance = { vertexArea: 1200, ringArea: 8000 }
+const BANDS: Tolerance = { vertexArea: 2500, ringArea: 300 }
 const DISTANT: Tolerance = { vertexArea: 25_000, ringArea: 200_000 }
 
 // The source's rivers are an order of magnitude less precise than the shoreline.
@@ -128,6 +129,7 @@ export function buildChart(gshhgDirectory: string): ChartData {
   const detailRivers = simplifyRivers(rivers, DETAIL)
 
   return {
+    bandsPath: tracePath({ type: 'Polygon', coordinates: simplifyRings(rings, BANDS) }, projectBounds(CHART_BOUNDS)),
     overview: cutTile(projectBounds(CHART_BOUNDS), simplifyRings(rings, OVERVIEW), simplifyRivers(rivers, OVERVIEW)),
     tiles: listTileRectangles(TILED_AREA)
       .map(rectangle => cutTile(rectangle, detailRings, detailRivers))

@@ -7,6 +7,8 @@ export type MapPin = Coordinates & { id: string; name: string }
 export type PlaceMapProps = {
   /** The area to show. The map moves whenever this is a new object. */
   camera: Bounds
+  /** The height in points that cards cover at the foot of the map. The selected pin is kept above it. */
+  bottomInset: number
   userPosition: Coordinates | null
   /** Drawn around `userPosition`. */
   radiusMi: RadiusMi | null

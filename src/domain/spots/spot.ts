@@ -1,7 +1,5 @@
 import { z } from 'zod'
 
-import { formatDegrees } from '../places/formatCoordinates'
-import type { Coordinates } from '../places/geodesy'
 import { parseCoordinate, type Axis } from '../places/parseCoordinate'
 
 export const SPOT_TYPES = ['fishing', 'ramp', 'shop', 'other'] as const
@@ -55,14 +53,4 @@ export type SpotRepository = {
   /** Inserts `spot`, or updates the spot with its id. */
   saveSpot: (spot: Spot) => Promise<void>
   deleteSpot: (spotId: string) => Promise<void>
-}
-
-export function getSpotFormValues(spot: Spot | undefined, coordinates: Coordinates | undefined = spot): SpotFormValues {
-  return {
-    name: spot?.name ?? '',
-    type: spot?.type ?? 'fishing',
-    note: spot?.note ?? '',
-    lat: coordinates ? formatDegrees(coordinates.lat) : '',
-    lng: coordinates ? formatDegrees(coordinates.lng) : ''
-  }
 }

@@ -1,5 +1,6 @@
 import type { MapPin } from '../placeMap'
 import { projectCoordinates, type Point, type Rectangle } from './projection'
+import { clampScale, encloseWithRectangle, fitViewport, MAX_SCALE, type Size, type Viewport } from './viewport'
 
 export type ProjectedPin = Point & { id: string; name: string }
 
@@ -8,6 +9,9 @@ export type PinCluster = ProjectedPin & { pins: ProjectedPin[] }
 
 /** Screen points between two markers, so that their targets do not overlap. */
 export const MARKER_SPACING = 48
+
+// A larger jump loses the surroundings that tell the user where the map went.
+const MAX_ZOOM_STEP = 8
 
 const CELL_KEY_STRIDE = 2 ** 22
 
@@ -46,4 +50,26 @@ export function clusterPins(pins: ProjectedPin[], area: Rectangle, scale: number
   }
 
   return clusters
+}
+
+/**
+ * What a tap on a marker does: zoom until its pins separate, or select a pin. Pins too close to separate are selected
+ * in turn.
+ */
+export function resolveClusterPress(
+  { pins, id }: PinCluster,
+  { scale, size, selectedPinId }: { scale: number; size: Size; selectedPinId: string | null }
+): { pinId: string } | { viewport: Viewport } {
+  const extent = encloseWithRectangle(pins)
+  const canSeparate = scale < MAX_SCALE * 0.9 && Math.hypot(extent.width, extent.height) * MAX_SCALE > MARKER_SPACING
+  if (!canSeparate) return { pinId: pins[pins.findIndex(pin => pin.id === selectedPinId) + 1]?.id ?? id }
+
+  const viewport = fitViewport(extent, { width: size.width / 2, height: size.height / 2 })
+  return {
+    viewport: { ...viewport, scale: clampScale(Math.max(scale * 2, Math.min(scale * MAX_ZOOM_STEP, viewport.scale))) }
+  }
+}
+
+export function getClusterLabel({ name, pins }: PinCluster): string {
+  return pins.length === 1 ? name : `${pins.length} places near ${name}`
 }

@@ -35,6 +35,13 @@ export function projectBounds({ west, south, east, north }: Bounds): Rectangle {
   return { ...topLeft, width: bottomRight.x - topLeft.x, height: bottomRight.y - topLeft.y }
 }
 
+export function unprojectRectangle({ x, y, width, height }: Rectangle): Bounds {
+  const { lat: north, lng: west } = unprojectPoint({ x, y })
+  const { lat: south, lng: east } = unprojectPoint({ x: x + width, y: y + height })
+
+  return { west, south, east, north }
+}
+
 export function getUnitsPerMile(lat: number): number {
   return UNITS_PER_DEGREE / MILES_PER_DEGREE / Math.cos(clampMapLat(lat) * RADIANS_PER_DEGREE)
 }
@@ -44,4 +51,8 @@ export const TILED_AREA = projectBounds({ west: -100, south: 22, east: -78, nort
 
 export function containsPoint({ x, y, width, height }: Rectangle, point: Point): boolean {
   return point.x >= x && point.x <= x + width && point.y >= y && point.y <= y + height
+}
+
+export function isNearGulf({ lat, lng }: Coordinates): boolean {
+  return lng > CHART_BOUNDS.west && lng < CHART_BOUNDS.east && lat > CHART_BOUNDS.south && lat < CHART_BOUNDS.north
 }

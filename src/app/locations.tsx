@@ -1,0 +1,1 @@
+export { LocationsSheet as default } from '@/features/Locations/signposts/LocationsSheet'

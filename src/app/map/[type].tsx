@@ -1,0 +1,1 @@
+export { LocationMapScreen as default } from '@/features/Locations/LocationMapScreen'

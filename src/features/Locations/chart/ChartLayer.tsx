@@ -1,0 +1,121 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Circle } from 'react-native-svg'
+
+import { Text } from '@/components/Text'
+import { RADIUS } from '@/constants/theme'
+import { useSettings } from '@/contexts/settings'
+import type { PinCluster } from '@/domain/places/chart/clusterPins'
+import { layOutTownLabels, TOWN_FONT_SIZE } from '@/domain/places/chart/layOutTownLabels'
+import { getUnitsPerMile, projectCoordinates, type Point, type Rectangle } from '@/domain/places/chart/projection'
+import type { PlaceMapProps } from '@/domain/places/placeMap'
+import { formatRadius, RADIUS_OPTIONS_MI } from '@/domain/settings/settings'
+
+import { useChartColors } from './chartColors'
+import { getMarkerBox } from './ChartMarkers'
+import { Coastline } from './Coastline'
+import { getChartData } from './getChartData'
+import { CHART_CENTER } from './useChartCamera'
+
+// In points. A smaller ring would lie under the markers.
+const MIN_RING_RADIUS = 36
+
+const RING_LABEL_SIZE = { width: 48, height: 18 }
+
+type ChartLayerProps = Pick<PlaceMapProps, 'userPosition' | 'radiusMi'> & {
+  area: Rectangle
+  scale: number
+  clusters: PinCluster[]
+}
+
+/**
+ * The coast, range rings and names of `area`, laid out in screen points because a native SVG is rasterized at its
+ * layout size. Its transform undoes `scale`, so a redraw replaces picture and position in one commit.
+ */
+export function ChartLayer({ area, scale, clusters, userPosition, radiusMi }: ChartLayerProps): ReactElement {
+  const colors = useChartColors()
+  const { units } = useSettings()
+  const size = { width: area.width * scale, height: area.height * scale }
+  const convertToLayer = ({ x, y }: Point): Point => ({ x: (x - area.x) * scale, y: (y - area.y) * scale })
+
+  const rings =
+    userPosition && radiusMi
+      ? RADIUS_OPTIONS_MI.filter(ringMi => ringMi <= radiusMi)
+          .map(ringMi => {
+            const center = projectCoordinates(userPosition)
+            const radius = ringMi * getUnitsPerMile(userPosition.lat)
+            const { x, y } = convertToLayer({ x: center.x, y: center.y + radius })
+            const labelBox = { ...RING_LABEL_SIZE, x: x - RING_LABEL_SIZE.width / 2, y: y - RING_LABEL_SIZE.height / 2 }
+
+            return { ringMi, center, radius, labelBox }
+          })
+          .filter(({ radius }) => radius * scale >= MIN_RING_RADIUS)
+      : []
+
+  const towns = layOutTownLabels(getChartData().towns, area, scale, [
+    ...clusters.map(cluster => getMarkerBox(convertToLayer(cluster), cluster.pins.length)),
+    ...rings.map(ring => ring.labelBox),
+    ...rings.slice(0, 1).map(ring => getMarkerBox(convertToLayer(ring.center), 0))
+  ])
+
+  const transform = [
+    { translateX: area.x + area.width / 2 - CHART_CENTER.x },
+    { translateY: area.y + area.height / 2 - CHART_CENTER.y },
+    { scale: 1 / scale }
+  ]
+
+  return (
+    <View aria-hidden style={[styles.layer, size, { left: -size.width / 2, top: -size.height / 2, transform }]}>
+      <Coastline area={area} scale={scale}>
+        {rings.map(({ ringMi, center, radius }) => (
+          <Circle
+            key={ringMi}
+            cx={center.x}
+            cy={center.y}
+            r={radius}
+            stroke={colors.ring}
+            strokeOpacity={ringMi === radiusMi ? 0.8 : 0.35}
+            strokeWidth={(ringMi === radiusMi ? 1.5 : 1) / scale}
+          />
+        ))}
+      </Coastline>
+      {rings.map(({ ringMi, labelBox }) => (
+        <View
+          key={ringMi}
+          style={[styles.ringLabel, { backgroundColor: colors.ring, left: labelBox.x, top: labelBox.y }]}
+        >
+          <Text variant="secondaryStrong" maxScale={1} style={[styles.ringText, { color: colors.markerOutline }]}>
+            {formatRadius(ringMi, units)}
+          </Text>
+        </View>
+      ))}
+      {towns.map(({ name, x, y, box }) => (
+        <View key={`${name} ${x}`} style={styles.layer}>
+          <View style={[styles.townDot, { backgroundColor: colors.label, left: x, top: y }]} />
+          <Text
+            variant="secondary"
+            maxScale={1}
+            style={[styles.townName, { color: colors.label, left: box.x + box.width / 2, top: box.y }]}
+          >
+            {name}
+          </Text>
+        </View>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  layer: { left: 0, pointerEvents: 'none', position: 'absolute', top: 0 },
+  ringLabel: { ...RING_LABEL_SIZE, borderRadius: RADIUS.pill, position: 'absolute' },
+  ringText: { fontSize: 12, lineHeight: RING_LABEL_SIZE.height, textAlign: 'center' },
+  townDot: { borderRadius: RADIUS.pill, height: 5, margin: -2.5, position: 'absolute', width: 5 },
+  townName: {
+    fontSize: TOWN_FONT_SIZE,
+    lineHeight: 16,
+    marginLeft: -80,
+    position: 'absolute',
+    textAlign: 'center',
+    width: 160
+  }
+})

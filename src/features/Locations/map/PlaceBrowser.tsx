@@ -1,0 +1,206 @@
+import Layers from 'lucide-react-native/icons/layers'
+import List from 'lucide-react-native/icons/list'
+import LocateFixed from 'lucide-react-native/icons/locate-fixed'
+import MapIcon from 'lucide-react-native/icons/map'
+import { useState, type ReactElement, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { ChipGroup } from '@/components/ChipGroup'
+import { IconButton } from '@/components/IconButton'
+import { Screen } from '@/components/Screen'
+import { StackHeader } from '@/components/ScreenHeader'
+import { FLOATING_SHADOW, SPACING } from '@/constants/theme'
+import { useServices } from '@/contexts/services'
+import { useSettings } from '@/contexts/settings'
+import type { Coordinates } from '@/domain/places/geodesy'
+import type { SearchRange } from '@/domain/places/searchRange'
+import { formatRadius, RADIUS_OPTIONS_MI } from '@/domain/settings/settings'
+import { useIsOffline } from '@/hooks/useIsOffline'
+
+import { OfflineChart } from '../chart/OfflineChart'
+import { EmptyRange } from './EmptyRange'
+import { ItemCard } from './ItemCard'
+import { ItemList } from './ItemList'
+import { ItemRow } from './ItemRow'
+import { LocationNotice } from './LocationNotice'
+import type { MapItem } from './mapItem'
+import { useNearbyItems } from './useNearbyItems'
+import { useUserLocation } from './useUserLocation'
+
+type PlaceBrowserProps = {
+  title: string
+  pluralNoun: 'places' | 'spots'
+  /** Sorted by name. */
+  items: MapItem[]
+  /** Selected, and shown at any distance, whenever it changes. */
+  highlightedItem?: MapItem | null
+  notice?: ReactNode
+  /** Shown while there are no items at all. */
+  placeholder?: { map: ReactNode; list: ReactNode }
+  /** Clears the home bar itself. */
+  footer?: ReactNode
+  onLongPress?: (coordinates: Coordinates) => void
+}
+
+// The share of the map that a card may cover before its text scrolls.
+const MAX_CARD_SHARE = '72%'
+
+/** The map and the list of one kind of place. */
+export function PlaceBrowser({
+  title,
+  pluralNoun,
+  items,
+  highlightedItem,
+  notice,
+  placeholder,
+  footer,
+  onLongPress
+}: PlaceBrowserProps): ReactElement {
+  const { StreetMap } = useServices()
+  const { units } = useSettings()
+  const insets = useSafeAreaInsets()
+  const isOffline = useIsOffline()
+  const locationState = useUserLocation()
+  const position = locationState.status === 'located' ? locationState.fix : null
+  const { range, visibleItems, selectedItem, camera, selectItem, changeRange } = useNearbyItems(
+    items,
+    position,
+    highlightedItem
+  )
+  const [isListShown, setIsListShown] = useState(false)
+  const [prefersChart, setPrefersChart] = useState(false)
+  const [cardHeight, setCardHeight] = useState(0)
+
+  const canShowStreetMap = StreetMap !== null && !isOffline
+  const PlaceMap = canShowStreetMap && !prefersChart ? StreetMap : OfflineChart
+  const radiusMi = position && range !== 'all' ? range : null
+  const homeBarHeight = footer ? 0 : insets.bottom
+  const [nearestItem] = visibleItems
+  const rangeOptions: { value: SearchRange; label: string }[] = [
+    ...RADIUS_OPTIONS_MI.map(value => ({ value, label: formatRadius(value, units) })),
+    { value: 'all', label: 'All' }
+  ]
+
+  function describeItems(): string | undefined {
+    if (items.length === 0) return undefined
+    if (!radiusMi) return `All ${items.length.toLocaleString('en-US')}, ${position ? 'nearest first' : 'A to Z'}`
+
+    return `${visibleItems.length}${pluralNoun === 'spots' ? ` of ${items.length}` : ''} within ${formatRadius(radiusMi, units)}`
+  }
+
+  function renderEmptyState(layout: 'map' | 'list'): ReactNode {
+    if (items.length === 0 || !position || !radiusMi) return placeholder?.[layout]
+
+    return (
+      <EmptyRange
+        layout={layout}
+        {...{ items, pluralNoun, position, radiusMi }}
+        onChangeRange={nextRange => {
+          changeRange(nextRange)
+          if (nextRange === 'all') setIsListShown(true)
+        }}
+      />
+    )
+  }
+
+  function renderCard(): ReactNode {
+    if (selectedItem)
+      return <ItemCard key={selectedItem.id} item={selectedItem} position={position} onClose={() => selectItem(null)} />
+    if (isListShown) return null
+    if (!nearestItem) return renderEmptyState('map')
+
+    return position && <ItemRow eyebrow="Nearest" item={nearestItem} position={position} onPress={selectItem} />
+  }
+
+  const card = renderCard()
+
+  return (
+    <Screen>
+      <StackHeader
+        title={title}
+        subtitle={describeItems()}
+        accessory={
+          <Button
+            label={isListShown ? 'Map' : 'List'}
+            icon={isListShown ? MapIcon : List}
+            variant="secondary"
+            onPress={() => setIsListShown(!isListShown)}
+          />
+        }
+      />
+      {position && <ChipGroup label="Search radius" options={rangeOptions} value={range} onChange={changeRange} />}
+      <View style={styles.notices}>
+        <LocationNotice status={locationState.status} />
+        {notice}
+      </View>
+      <View style={styles.body}>
+        {!isListShown && (
+          <PlaceMap
+            camera={camera}
+            bottomInset={card ? cardHeight : homeBarHeight}
+            userPosition={position}
+            radiusMi={radiusMi}
+            pins={visibleItems}
+            selectedPinId={selectedItem?.id ?? null}
+            onSelectPin={selectItem}
+            onLongPress={onLongPress}
+          />
+        )}
+        {isListShown && !nearestItem && renderEmptyState('list')}
+        {isListShown && nearestItem && (
+          <ItemList
+            key={range}
+            items={visibleItems}
+            position={position}
+            selectedId={selectedItem?.id}
+            bottomInset={card ? cardHeight : homeBarHeight}
+            onSelect={selectItem}
+          />
+        )}
+        <View style={[styles.overlay, { paddingBottom: card ? 0 : homeBarHeight }]}>
+          {!isListShown && !selectedItem && (
+            <View style={styles.mapButtons}>
+              {canShowStreetMap && (
+                <IconButton
+                  icon={Layers}
+                  label={prefersChart ? 'Show the street map' : 'Show the offline chart'}
+                  variant="floating"
+                  onPress={() => setPrefersChart(!prefersChart)}
+                />
+              )}
+              {position && (
+                <IconButton
+                  icon={LocateFixed}
+                  label="Center on me"
+                  variant="floating"
+                  onPress={() => changeRange(range)}
+                />
+              )}
+            </View>
+          )}
+          {card && (
+            <View
+              onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
+              style={[styles.cardSlot, { paddingBottom: Math.max(homeBarHeight, SPACING.md) }]}
+            >
+              <Card style={styles.card}>{card}</Card>
+            </View>
+          )}
+        </View>
+      </View>
+      {footer}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: SPACING.xs, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.lg },
+  body: { flex: 1 },
+  overlay: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  mapButtons: { alignSelf: 'flex-end', flexDirection: 'row', gap: SPACING.sm, margin: SPACING.md },
+  card: { boxShadow: FLOATING_SHADOW, flexShrink: 1 },
+  cardSlot: { maxHeight: MAX_CARD_SHARE, paddingHorizontal: SPACING.md }
+})
