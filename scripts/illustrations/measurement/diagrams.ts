@@ -59,7 +59,7 @@ async function createCarapaceWidth(): Promise<Diagram> {
   return {
     subject: paintCrab(),
     topY: 24,
-    bottomY: CRAB_CANVAS.height - 50,
+    bottomY: CRAB_CANVAS.height - 24,
     start: { x: centerX - SPINE_TIP.x, y: SPINE_TIP.y },
     end: { x: centerX + SPINE_TIP.x, y: SPINE_TIP.y }
   }

@@ -12,7 +12,7 @@ const looped = { standing, ...createUniLoop(LOOSE_UNI) }
 const wrapped = { standing, ...createUniWraps(LOOSE_UNI) }
 
 function createTightKnot(leftX: number, tag: string): Sections {
-  return { standing, ...createBarrel({ leftX, y: 310, wrapCount: WRAP_COUNT }), tag }
+  return { standing: `1220,324 ${leftX + 180},324`, ...createBarrel({ leftX, y: 310, wrapCount: WRAP_COUNT }), tag }
 }
 const snug = createTightKnot(260, '232,342 180,380 110,405')
 const finished = createTightKnot(470, '446,337 422,356')

@@ -17,12 +17,12 @@ export type KnotDrawing = {
 
 /** By the knot's id in knots.json. */
 export const KNOT_DRAWINGS: Record<string, KnotDrawing> = {
-  'improved-clinch': { steps: IMPROVED_CLINCH, thumbnail: { centerX: 775, centerY: 256, width: 420 } },
+  'improved-clinch': { steps: IMPROVED_CLINCH, thumbnail: { centerX: 755, centerY: 256, width: 400 } },
   palomar: { steps: PALOMAR, thumbnail: { centerX: 570, centerY: 344, width: 480 } },
-  uni: { steps: UNI, thumbnail: { centerX: 770, centerY: 232, width: 420 } },
+  uni: { steps: UNI, thumbnail: { centerX: 755, centerY: 240, width: 400 } },
   snell: { steps: SNELL, thumbnail: { centerX: 330, centerY: 304, width: 440 } },
   'double-uni': { steps: DOUBLE_UNI, thumbnail: { centerX: 600, centerY: 310, width: 440 } },
   surgeons: { steps: SURGEONS, thumbnail: { centerX: 600, centerY: 316, width: 380 } },
-  'non-slip-loop': { steps: NON_SLIP_LOOP, thumbnail: { centerX: 690, centerY: 262, width: 600 } },
+  'non-slip-loop': { steps: NON_SLIP_LOOP, thumbnail: { centerX: 682, centerY: 262, width: 580 } },
   'dropper-loop': { steps: DROPPER_LOOP, thumbnail: { centerX: 600, centerY: 250, width: 560 } }
 }

@@ -25,7 +25,7 @@ export const UNI: KnotStepDrawing[] = [
   createStep(
     {
       ...threaded,
-      eyeReturn: `${threaded.eyeReturn} 680,254`,
+      eyeReturn: `${threaded.eyeReturn} 680,254 580,254`,
       ...createBarrel({ leftX: 400, y: 240, wrapCount: WRAP_COUNT }),
       tag: '370,270 300,310 220,335'
     },

@@ -4,19 +4,19 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { Backdrop } from '@/components/Backdrop'
 import { PressableCard } from '@/components/Card'
 import { Text } from '@/components/Text'
 import { SPACING } from '@/constants/theme'
 import type { Knot } from '@/domain/knots/knot'
 import { useIsLargeText } from '@/hooks/useTextScale'
-import { createStylesHook, useColors } from '@/hooks/useTheme'
+import { useColors } from '@/hooks/useTheme'
 
 import { describeLineTypes, getKnotImage } from '../knotContent'
 import { LineTypeBadges } from './LineTypeBadges'
 
 export function KnotRow({ knot }: { knot: Knot }): ReactElement {
   const colors = useColors()
-  const styles = useStyles()
   const router = useRouter()
   const isLargeText = useIsLargeText()
   const { source, aspectRatio } = getKnotImage(knot.thumbUrl)
@@ -28,6 +28,7 @@ export function KnotRow({ knot }: { knot: Knot }): ReactElement {
       style={!isLargeText && styles.row}
     >
       <View style={[styles.picture, !isLargeText && styles.sidePicture]}>
+        <Backdrop />
         <Image
           source={source}
           contentFit={isLargeText ? 'cover' : 'contain'}
@@ -51,13 +52,11 @@ export function KnotRow({ knot }: { knot: Knot }): ReactElement {
   )
 }
 
-const useStyles = createStylesHook(colors =>
-  StyleSheet.create({
-    row: { flexDirection: 'row' },
-    fill: { flex: 1 },
-    picture: { backgroundColor: colors.sandSurface, justifyContent: 'center' },
-    sidePicture: { width: '34%' },
-    details: { gap: SPACING.xs, padding: SPACING.md },
-    titleRow: { alignItems: 'center', flexDirection: 'row' }
-  })
-)
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  picture: { justifyContent: 'center' },
+  sidePicture: { width: '34%' },
+  details: { gap: SPACING.xs, padding: SPACING.md },
+  titleRow: { alignItems: 'center', flexDirection: 'row' }
+})

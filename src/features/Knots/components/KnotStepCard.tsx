@@ -3,6 +3,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in'
 import { useState, type ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 
+import { Backdrop } from '@/components/Backdrop'
 import { Card } from '@/components/Card'
 import { Text } from '@/components/Text'
 import { ZoomDialog } from '@/components/ZoomDialog'
@@ -27,8 +28,9 @@ export function KnotStepCard({ step, stepNumber, stepCount }: KnotStepCardProps)
         role="button"
         aria-label={`Zoom step ${stepNumber}. ${step.imageDescription}`}
         onPress={() => setIsZoomed(true)}
-        style={({ pressed }) => [styles.picture, pressed && styles.pressed]}
+        style={({ pressed }) => pressed && styles.pressed}
       >
+        <Backdrop />
         <Image source={source} contentFit="contain" accessibilityLabel="" style={{ aspectRatio }} />
         <View style={styles.zoomIcon}>
           <ZoomIn color={colors.textSecondary} size={18} />
@@ -63,7 +65,6 @@ export function KnotStepCard({ step, stepNumber, stepCount }: KnotStepCardProps)
 
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
-    picture: { backgroundColor: colors.sandSurface },
     pressed: { opacity: PRESSED_OPACITY },
     zoomIcon: { position: 'absolute', right: 6, top: 6 },
     captionRow: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
