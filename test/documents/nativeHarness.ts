@@ -41,5 +41,5 @@ export async function waitUntil(isMet: () => unknown): Promise<void> {
 }
 
 export function waitForReceivedBytes(byteCount: number): Promise<void> {
-  return waitUntil(() => nativeSystem.tasks.at(-1)?.bytes.length === byteCount)
+  return waitUntil(() => nativeSystem.tasks.some(task => task.bytes.length === byteCount))
 }

@@ -98,7 +98,7 @@ export const scenes: Scene[] = [
   createFloridaScene('regulations-species-limits', async page => {
     await downloadJurisdiction(page, 'TX')
     await downloadJurisdiction(page, 'FED')
-    await openApp(page, '/fish/bonefish')
+    await openApp(page, '/species/bonefish')
     await page.getByRole('button', { name: 'Texas limits' }).waitFor()
   }),
   createFloridaScene('regulations-storage', async page => {

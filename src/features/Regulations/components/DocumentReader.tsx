@@ -1,7 +1,7 @@
 import ExternalLink from 'lucide-react-native/icons/external-link'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useRef, useState, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/Button'
 import { IconButton } from '@/components/IconButton'
@@ -66,17 +66,19 @@ export function DocumentReader({ summary, saved, requestedPage }: DocumentReader
           />
         }
       />
-      {!isUnreadable && <EditionNotice summary={summary} style={styles.notice} />}
-      {!isUnreadable && <StaleNotice style={styles.notice} />}
-      {hasLinkFailed && (
-        <Notice
-          tone="error"
-          icon={TriangleAlert}
-          message="That link can’t be opened on this phone."
-          action={<Button variant="link" label="Dismiss" onPress={() => setHasLinkFailed(false)} />}
-          style={styles.notice}
-        />
-      )}
+      <ScrollView style={styles.notices}>
+        {!isUnreadable && <EditionNotice summary={summary} style={styles.notice} />}
+        {!isUnreadable && <StaleNotice style={styles.notice} />}
+        {hasLinkFailed && (
+          <Notice
+            tone="error"
+            icon={TriangleAlert}
+            message="That link can’t be opened on this phone."
+            action={<Button variant="link" label="Dismiss" onPress={() => setHasLinkFailed(false)} />}
+            style={styles.notice}
+          />
+        )}
+      </ScrollView>
       <View style={styles.page}>
         {isVerified === null && <LoadingView message="Opening…" />}
         {isUnreadable && <UnreadableDocumentView summary={summary} />}
@@ -102,6 +104,8 @@ export function DocumentReader({ summary, saved, requestedPage }: DocumentReader
 }
 
 const styles = StyleSheet.create({
+  // With large text on a small phone, the notices would otherwise leave the page no room.
+  notices: { flexGrow: 0, maxHeight: '20%' },
   notice: { borderRadius: 0 },
   page: { flex: 1 }
 })
