@@ -14,9 +14,9 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Scattered white spots on the sides of adults', x: 520, y: 285 }
-  - { text: 'Long, pointed snout', x: 90, y: 298 }
-  - { text: "Second dorsal fin starts behind the anal fin's front", x: 850, y: 265 }
+  - { text: 'Scattered white spots on the sides of adults', x: 522, y: 288 }
+  - { text: 'Long, pointed snout', x: 78, y: 303 }
+  - { text: "Second dorsal fin starts behind the anal fin's front", x: 832, y: 272 }
 hazards:
   - kind: handling
     text: It can curl around and bite the hand that holds its tail.

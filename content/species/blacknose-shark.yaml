@@ -14,9 +14,9 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Dusky smudge on the tip of the snout', x: 68, y: 300 }
-  - { text: 'Yellowish gray to bronze body', x: 560, y: 275 }
-  - { text: 'Dark tip on the second dorsal fin', x: 835, y: 250 }
+  - { text: 'Dusky smudge on the tip of the snout', x: 58, y: 304 }
+  - { text: 'Yellowish gray to bronze body', x: 560, y: 280 }
+  - { text: 'Dark tip on the second dorsal fin', x: 818, y: 246 }
 hazards:
   - kind: handling
     text: Hold it firmly behind the head, as it is supple enough to reach your wrist.

@@ -14,10 +14,10 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Anal fin pale, with no black tip', x: 815, y: 360 }
-  - { text: 'Black tips on the pectoral fins and lower tail', x: 430, y: 435 }
-  - { text: 'Dorsal fin starts over the rear of the pectoral base', x: 420, y: 215 }
-  - { text: 'Pale band along the flank', x: 620, y: 310 }
+  - { text: 'Anal fin pale, with no black tip', x: 822, y: 368 }
+  - { text: 'Black tips on the pectoral fins and lower tail', x: 440, y: 496 }
+  - { text: 'Dorsal fin starts over the rear of the pectoral base', x: 394, y: 216 }
+  - { text: 'Pale band along the flank', x: 590, y: 322 }
 hazards:
   - kind: handling
     text: It stays lively at the boat and twists fast, so use a long-handled dehooker.

@@ -14,9 +14,9 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Rounded, shovel-shaped head with no notch', x: 90, y: 300 }
-  - { text: 'Small dark specks on gray-tan sides', x: 560, y: 290 }
-  - { text: 'Tall, narrow first dorsal fin', x: 450, y: 165 }
+  - { text: 'Rounded, shovel-shaped head with no notch', x: 62, y: 302 }
+  - { text: 'Small dark specks on gray-tan sides', x: 560, y: 292 }
+  - { text: 'Tall, narrow first dorsal fin', x: 458, y: 164 }
 hazards:
   - kind: handling
     text: The mouth is small but sharp, and the rough skin rubs arms raw.

@@ -14,9 +14,9 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Very short, blunt snout with small eyes', x: 85, y: 300 }
-  - { text: 'Broad, triangular dorsal fin', x: 480, y: 160 }
-  - { text: 'Heavy body, with no ridge between the dorsal fins', x: 680, y: 245 }
+  - { text: 'Very short, blunt snout with small eyes', x: 80, y: 300 }
+  - { text: 'Broad, triangular dorsal fin', x: 466, y: 140 }
+  - { text: 'Heavy body, with no ridge between the dorsal fins', x: 660, y: 238 }
 hazards:
   - kind: handling
     text: 'This is one of the most dangerous sharks: leave it in the water and cut the leader close.'

@@ -14,10 +14,10 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Row of short, separate spines ahead of the dorsal fin', x: 430, y: 228 }
-  - { text: 'Broad, flat head with a jutting lower jaw', x: 100, y: 300 }
-  - { text: 'Dark brown, with a pale stripe along the side', x: 620, y: 285 }
-  - { text: 'Crescent tail, longer in the upper lobe', x: 1100, y: 200 }
+  - { text: 'Row of short, separate spines ahead of the dorsal fin', x: 402, y: 220 }
+  - { text: 'Broad, flat head with a jutting lower jaw', x: 76, y: 312 }
+  - { text: 'Dark brown, with a pale stripe along the side', x: 620, y: 276 }
+  - { text: 'Crescent tail, longer in the upper lobe', x: 1104, y: 198 }
 hazards:
   - kind: handling
     text: One boated before it tires will thrash violently, and its stout back spines stab.

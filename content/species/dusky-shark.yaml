@@ -14,10 +14,10 @@ bodyType: generic
 lengthType: fork
 protection: everywhere
 markPoints:
-  - { text: "Sloping dorsal fin starts over the pectoral's rear tip", x: 470, y: 185 }
+  - { text: "Sloping dorsal fin starts over the pectoral's rear tip", x: 420, y: 222 }
   - { text: 'Ridge along the back between the dorsal fins', x: 690, y: 250 }
-  - { text: 'Long, curved pectoral fins', x: 430, y: 440 }
-  - { text: 'Broadly rounded snout', x: 90, y: 298 }
+  - { text: 'Long, curved pectoral fins', x: 440, y: 486 }
+  - { text: 'Broadly rounded snout', x: 72, y: 302 }
 hazards:
   - kind: handling
     text: Its bite is among the strongest of any shark's, so work from the boat with a long tool.

@@ -14,9 +14,9 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Very long gill slits', x: 280, y: 305 }
-  - { text: 'Plain fins with no black tips', x: 430, y: 430 }
-  - { text: 'Blue-gray back and pointed snout', x: 130, y: 285 }
+  - { text: 'Very long gill slits', x: 282, y: 312 }
+  - { text: 'Plain fins with no black tips', x: 406, y: 448 }
+  - { text: 'Blue-gray back and pointed snout', x: 84, y: 296 }
 hazards:
   - kind: handling
     text: It thrashes and snaps when landed, and its fine teeth are like needles.

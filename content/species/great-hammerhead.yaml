@@ -15,9 +15,9 @@ bodyType: generic
 lengthType: fork
 protection: someWaters
 markPoints:
-  - { text: 'Very tall, sickle-shaped dorsal fin', x: 470, y: 110 }
-  - { text: 'Hammer nearly straight across the front', x: 75, y: 300 }
-  - { text: 'Pelvic fins with curved rear edges', x: 670, y: 370 }
+  - { text: 'Very tall, sickle-shaped dorsal fin', x: 470, y: 112 }
+  - { text: 'Hammer nearly straight across the front', x: 62, y: 300 }
+  - { text: 'Pelvic fins with curved rear edges', x: 660, y: 402 }
 hazards:
   - kind: handling
     text: Stay out of the water with it and cut the leader from a safe distance.

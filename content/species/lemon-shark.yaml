@@ -15,9 +15,9 @@ bodyType: generic
 lengthType: fork
 protection: someWaters
 markPoints:
-  - { text: 'Two dorsal fins of almost equal size', x: 800, y: 205 }
-  - { text: 'Yellow-brown back', x: 580, y: 265 }
-  - { text: 'Short, broad, flattened snout', x: 90, y: 300 }
+  - { text: 'Two dorsal fins of almost equal size', x: 806, y: 226 }
+  - { text: 'Yellow-brown back', x: 600, y: 272 }
+  - { text: 'Short, broad, flattened snout', x: 76, y: 306 }
 hazards:
   - kind: handling
     text: It can bend far enough to bite its own tail, and whoever is holding it.

@@ -14,10 +14,10 @@ bodyType: generic
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Two barbels in front of the mouth', x: 78, y: 325 }
-  - { text: 'Rounded dorsal fins set far back', x: 650, y: 205 }
-  - { text: 'Long, low tail with almost no lower lobe', x: 1040, y: 285 }
-  - { text: 'Tiny eyes in a broad, blunt head', x: 135, y: 285 }
+  - { text: 'Two barbels in front of the mouth', x: 62, y: 348 }
+  - { text: 'Rounded dorsal fins set far back', x: 604, y: 196 }
+  - { text: 'Long, low tail with almost no lower lobe', x: 1020, y: 296 }
+  - { text: 'Tiny eyes in a broad, blunt head', x: 132, y: 292 }
 hazards:
   - kind: handling
     text: It looks docile, but clamps on and will not let go when grabbed.

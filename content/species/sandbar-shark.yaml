@@ -14,9 +14,9 @@ bodyType: generic
 lengthType: fork
 protection: everywhere
 markPoints:
-  - { text: 'Very tall dorsal fin, starting over the pectoral fin', x: 440, y: 130 }
-  - { text: 'Low ridge between the dorsal fins', x: 680, y: 245 }
-  - { text: 'Rounded snout and stout, gray-brown body', x: 95, y: 298 }
+  - { text: 'Very tall dorsal fin, starting over the pectoral fin', x: 428, y: 110 }
+  - { text: 'Low ridge between the dorsal fins', x: 650, y: 246 }
+  - { text: 'Rounded snout and stout, gray-brown body', x: 80, y: 304 }
 hazards:
   - kind: handling
     text: Cut the line near the hook instead of reaching toward its saw-edged teeth.

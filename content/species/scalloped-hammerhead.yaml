@@ -14,9 +14,9 @@ bodyType: generic
 lengthType: fork
 protection: someWaters
 markPoints:
-  - { text: 'Arched, scalloped hammer with a center notch', x: 80, y: 300 }
-  - { text: 'Pelvic fins with straight rear edges', x: 670, y: 365 }
-  - { text: 'Dusky tips under the pectoral fins', x: 400, y: 410 }
+  - { text: 'Arched, scalloped hammer with a center notch', x: 54, y: 300 }
+  - { text: 'Pelvic fins with straight rear edges', x: 654, y: 384 }
+  - { text: 'Dusky tips under the pectoral fins', x: 386, y: 454 }
 hazards:
   - kind: handling
     text: It swings its head sideways without warning while being unhooked.

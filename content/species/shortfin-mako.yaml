@@ -14,10 +14,10 @@ bodyType: generic
 lengthType: fork
 protection: everywhere
 markPoints:
-  - { text: 'Sharp, conical snout and large black eye', x: 110, y: 292 }
-  - { text: 'Crescent tail with nearly equal lobes', x: 1080, y: 390 }
-  - { text: 'Deep blue back above a white belly', x: 560, y: 265 }
-  - { text: 'Long, curved teeth that show with the mouth shut', x: 165, y: 335 }
+  - { text: 'Sharp, conical snout and large black eye', x: 112, y: 286 }
+  - { text: 'Crescent tail with nearly equal lobes', x: 1076, y: 406 }
+  - { text: 'Deep blue back above a white belly', x: 560, y: 262 }
+  - { text: 'Long, curved teeth that jut from the jaws', x: 164, y: 334 }
 hazards:
   - kind: handling
     text: Hooked makos have jumped into boats, so keep it well off until it settles.

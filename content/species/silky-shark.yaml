@@ -14,10 +14,10 @@ bodyType: generic
 lengthType: fork
 protection: everywhere
 markPoints:
-  - { text: 'Small, rounded dorsal fin well behind the pectorals', x: 520, y: 190 }
-  - { text: 'Long, trailing tip on the second dorsal fin', x: 875, y: 268 }
-  - { text: 'Long, narrow pectoral fins', x: 420, y: 440 }
-  - { text: 'Low ridge down the back', x: 700, y: 255 }
+  - { text: 'Small, rounded dorsal fin well behind the pectorals', x: 526, y: 192 }
+  - { text: 'Long, trailing tip on the second dorsal fin', x: 872, y: 280 }
+  - { text: 'Long, narrow pectoral fins', x: 416, y: 484 }
+  - { text: 'Low ridge down the back', x: 700, y: 257 }
 hazards:
   - kind: handling
     text: It grows bold around chum, so keep hands out of the water.

@@ -14,9 +14,9 @@ bodyType: sawfish
 lengthType: total
 protection: everywhere
 markPoints:
-  - { text: 'Long, flat saw with teeth along both edges', x: 170, y: 300 }
-  - { text: 'Flattened head and wide pectoral fins', x: 480, y: 350 }
-  - { text: 'Two tall dorsal fins on a shark-like body', x: 720, y: 240 }
+  - { text: 'Long, flat saw with teeth along both edges', x: 160, y: 301 }
+  - { text: 'Flattened head and wide pectoral fins', x: 490, y: 400 }
+  - { text: 'Two tall dorsal fins on a shark-like body', x: 700, y: 204 }
 hazards:
   - kind: handling
     text: The saw sweeps sideways with great force; never grab it or put a rope on it.

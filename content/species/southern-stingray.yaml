@@ -14,10 +14,10 @@ bodyType: ray
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Diamond-shaped disk with angular wing tips', x: 330, y: 90 }
-  - { text: 'Saw-edged barb on a whip-like tail', x: 790, y: 300 }
-  - { text: 'Row of small thorns down the back', x: 400, y: 300 }
-  - { text: 'Snout barely sticks out', x: 70, y: 300 }
+  - { text: 'Diamond-shaped disk with angular wing tips', x: 234, y: 62 }
+  - { text: 'Saw-edged barb on a whip-like tail', x: 750, y: 277 }
+  - { text: 'Row of small thorns down the back', x: 350, y: 300 }
+  - { text: 'Snout barely sticks out', x: 86, y: 300 }
 hazards:
   - kind: handling
     text:

@@ -14,9 +14,9 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Black tip on the anal fin, except in pups', x: 815, y: 362 }
-  - { text: 'Small dorsal fin starts behind the pectoral fin', x: 480, y: 215 }
-  - { text: 'Long, narrow snout on a slender body', x: 95, y: 298 }
+  - { text: 'Black tip on the anal fin, except in pups', x: 836, y: 366 }
+  - { text: 'Small dorsal fin starts behind the pectoral fin', x: 456, y: 232 }
+  - { text: 'Long, narrow snout on a slender body', x: 76, y: 302 }
 hazards:
   - kind: handling
     text: A spinning jump beside the boat can land it in the cockpit.

@@ -14,9 +14,9 @@ bodyType: generic
 lengthType: fork
 protection: someWaters
 markPoints:
-  - { text: 'Dark bars and spots, fading with age', x: 560, y: 275 }
-  - { text: 'Wide, blunt, squarish snout', x: 80, y: 300 }
-  - { text: 'Long, pointed upper tail lobe', x: 1090, y: 180 }
+  - { text: 'Dark bars and spots, fading with age', x: 520, y: 276 }
+  - { text: 'Wide, blunt, squarish snout', x: 68, y: 298 }
+  - { text: 'Long, pointed upper tail lobe', x: 1126, y: 160 }
 hazards:
   - kind: handling
     text: Its notched teeth saw through turtle shell; never bring one aboard.

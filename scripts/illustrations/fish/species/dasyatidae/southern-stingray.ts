@@ -3,50 +3,51 @@ import type { FishDrawing } from '../../types'
 export default {
   body: {
     dorsal:
-      '160,300 170,282 206,208 262,112 314,44 332,36 352,44 424,96 520,164 590,218 606,250 590,276! 630,288 660,292',
-    colors: '#8a7c62 #6f644e #625944 #6f644e #8a7c62',
+      '73,300 82,282 110,226 160,134 204,62 232,38 264,46 346,94 440,160 506,220 524,252 508,276! 548,285 590,288',
+    colors: '#8a7c62 #74684f #665c46 #74684f #8a7c62',
     lineColor: '#262116',
     sheen: 0.2,
-    volume: 0.45,
-    grain: 1.8
+    volume: 0.4,
+    grain: 1.3
   },
   head: {
     eyes: [
-      { center: '262,264', radius: 9, aspect: 0.75, iris: '#b8a868' },
-      { center: '262,336', radius: 9, aspect: 0.75, iris: '#b8a868' }
+      { center: '176,262', radius: 9, aspect: 0.72, iris: '#b8a868' },
+      { center: '176,338', radius: 9, aspect: 0.72, iris: '#b8a868' }
     ]
   },
   fins: [
     {
       kind: 'fleshy',
-      base: '570,236 580,290',
-      edge: '640,232 656,258 640,286',
+      base: '484,236 496,290',
+      edge: '552,236 568,262 556,288',
       rounding: 12,
       layer: 'behind',
       isMirrored: true,
-      colors: '#5a513e #80735a'
+      colors: '#5a513e #85785e'
     }
   ],
   marks: [
     {
       kind: 'shape',
-      points: '220,300 280,240 400,216 540,256 620,300 540,344 400,384 280,360',
+      points: '134,300 190,238 310,212 450,254 530,300 450,346 310,388 190,362',
       color: '#3c3626',
       opacity: 0.45,
       blur: 14
     },
     {
       kind: 'shape',
-      points: '230,298 300,262 400,246 520,272 580,296 400,316',
+      points: '144,298 214,262 310,244 430,270 500,298 310,330',
       color: '#a89a7a',
       opacity: 0.55,
       blur: 14
     },
+    { kind: 'mottling', size: 40, coverage: 0.35, color: '#3c3626', opacity: 0.1, blur: 6 },
     {
       kind: 'stroke',
-      points: '170,282 206,208 262,112 314,44 352,44 424,96 520,164 590,218 606,250',
+      points: '82,282 110,226 160,134 204,62 232,38 264,46 346,94 440,160 506,220 524,252',
       width: 16,
-      color: '#b5a48a',
+      color: '#bba78c',
       opacity: 0.55,
       blur: 6,
       isMirrored: true
@@ -54,57 +55,118 @@ export default {
     {
       kind: 'stroke',
       points: [
-        '290,224 262,150',
-        '326,214 310,92',
-        '362,210 362,74',
-        '398,212 418,110',
-        '434,220 470,152',
-        '470,232 520,190'
+        '172,234 134,206',
+        '188,220 158,160',
+        '210,210 190,110',
+        '236,204 230,66',
+        '264,202 272,74',
+        '292,202 314,96',
+        '320,206 356,122',
+        '348,214 398,150',
+        '376,224 436,178',
+        '404,236 472,210'
       ],
-      width: [0, 7, 0],
+      width: [0, 5, 0],
       color: '#3c3626',
-      opacity: 0.16,
-      blur: 3,
+      opacity: 0.18,
+      blur: 2,
       isMirrored: true
     },
     {
       kind: 'spot',
-      points: '290,262',
-      radius: 8,
-      stretch: 1.7,
-      angle: -18,
+      points: '186,268',
+      radius: 15,
+      stretch: 2,
+      color: '#a89a7a',
+      opacity: 0.55,
+      blur: 4,
+      isMirrored: true
+    },
+    {
+      kind: 'shape',
+      points: '190,258 204,252 218,258 213,269 200,269',
       color: '#1e1a11',
+      opacity: 0.9,
       blur: 1,
-      ring: { color: '#a89a7a', width: 3, opacity: 0.6 },
+      ring: { color: '#a89a7a', width: 2.5, opacity: 0.6 },
       layer: 'surface',
       isMirrored: true
     },
-    { kind: 'spot', points: '236,300', radius: 6, color: '#d8ceb4', opacity: 0.7, blur: 2.5 },
-    { kind: 'stroke', points: '800,306 880,316 970,306', width: [0, 16, 0], color: '#2a251a', layer: 'behind' },
+    { kind: 'spot', points: '150,300', radius: 6, color: '#d8ceb4', opacity: 0.7, blur: 2.5 },
+    { kind: 'stroke', points: '730,305 830,313 950,304', width: [0, 17, 13, 0], color: '#40382a', layer: 'behind' },
     {
       kind: 'stroke',
-      points: '620,300 800,302 940,302 1060,274 1130,214 1146,150',
-      width: [24, 14, 9, 5, 1.5],
-      color: '#5f5642',
-      ring: { color: '#8a7c62', width: 0.8 },
+      points: '560,300 740,302 900,302 1040,278 1124,214 1140,140 1110,84',
+      width: [26, 17, 11, 7, 4, 1.5],
+      color: '#6a604a',
+      ring: { color: '#262116', width: 0.8, opacity: 0.7 },
       layer: 'behind'
     },
-    { kind: 'ridge', points: '560,300 660,300 800,301', width: 20, color: '#625944', blur: 2, layer: 'front' },
     {
-      kind: 'spot',
-      points: '330,300 352,300 374,300 396,300 418,300 440,300 462,300 484,300 506,300 528,300 550,300 572,300',
-      radius: 2,
-      stretch: 1.8,
-      color: '#b5a88a',
-      ring: { color: '#262116', width: 1, opacity: 0.5 },
-      layer: 'surface'
+      kind: 'stroke',
+      points: '520,300 600,300 660,301',
+      width: [20, 22, 17],
+      color: '#6a604a',
+      blur: 1.5,
+      layer: 'front'
     },
     {
       kind: 'stroke',
-      points: '756,299 806,288 862,272',
-      width: [8, 6, 0.5],
-      color: '#e4dac0',
-      ring: { color: '#262116', width: 0.9 },
+      points: '440,298 600,297 780,300 900,301',
+      width: [0, 8, 4, 0],
+      color: '#b0a384',
+      opacity: 0.55,
+      blur: 2,
+      layer: 'front'
+    },
+    {
+      kind: 'spot',
+      points:
+        '236,300 255,300 274,300 293,300 312,300 331,300 350,300 369,300 388,300 407,300 426,300 445,300 464,300 483,300 502,300 521,300 540,300 559,300',
+      radius: 2.6,
+      stretch: 1.9,
+      color: '#d2c6a8',
+      ring: { color: '#262116', width: 1.2, opacity: 0.55 },
+      layer: 'front'
+    },
+    {
+      kind: 'spot',
+      points: '290,274 305,273 320,274',
+      radius: 2,
+      stretch: 1.8,
+      color: '#c2b698',
+      ring: { color: '#262116', width: 1, opacity: 0.5 },
+      layer: 'surface',
+      isMirrored: true
+    },
+    {
+      kind: 'fringe',
+      points: '706,290 750,276 790,262',
+      count: 13,
+      length: 6.3,
+      width: 4,
+      slant: -5,
+      color: '#efe6ce',
+      ring: { color: '#262116', width: 0.5 },
+      layer: 'front'
+    },
+    {
+      kind: 'fringe',
+      points: '706,290 750,276 790,262',
+      count: 13,
+      length: -6.3,
+      width: 4,
+      slant: -5,
+      color: '#efe6ce',
+      ring: { color: '#262116', width: 0.5 },
+      layer: 'front'
+    },
+    {
+      kind: 'stroke',
+      points: '680,298 750,276 806,256',
+      width: [9, 7, 0.5],
+      color: '#efe6ce',
+      ring: { color: '#262116', width: 0.7 },
       layer: 'front'
     }
   ]
