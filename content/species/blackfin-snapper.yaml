@@ -14,9 +14,9 @@ bodyType: snapper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Black comma at the base of the pectoral fin', x: 325, y: 335 }
-  - { text: 'Yellow-orange tail', x: 1070, y: 300 }
-  - { text: 'Rounded anal fin', x: 790, y: 440 }
+  - { text: 'Black comma at the base of the pectoral fin', x: 362, y: 340 }
+  - { text: 'Yellow-orange tail', x: 1050, y: 300 }
+  - { text: 'Rounded anal fin', x: 790, y: 446 }
 hazards:
   - kind: eating
     text: Big ones from tropical banks can carry ciguatera.

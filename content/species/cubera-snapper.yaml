@@ -15,9 +15,9 @@ bodyType: snapper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Thick lips and big canines in both jaws', x: 85, y: 320 }
-  - { text: 'Plain gray to dark brown, with a red tinge', x: 560, y: 280 }
-  - { text: 'Long, heavy body with a nearly square tail', x: 1100, y: 300 }
+  - { text: 'Thick lips and big canines in both jaws', x: 96, y: 326 }
+  - { text: 'Plain gray to dark brown, with a red tinge', x: 600, y: 280 }
+  - { text: 'Long, heavy body with a nearly square tail', x: 1104, y: 305 }
 hazards:
   - kind: handling
     text: Its canines and crushing bite can wreck a hand, so use a long dehooker.

@@ -14,10 +14,10 @@ bodyType: snapper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Pale triangle under the eye', x: 165, y: 315 }
-  - { text: 'Long upper fangs', x: 85, y: 322 }
-  - { text: 'Row of blue dots across the cheek', x: 215, y: 300 }
-  - { text: 'Olive-brown back and coppery sides', x: 560, y: 290 }
+  - { text: 'Pale triangle under the eye', x: 202, y: 326 }
+  - { text: 'Long upper fangs', x: 92, y: 338 }
+  - { text: 'Row of blue dots across the cheek', x: 280, y: 295 }
+  - { text: 'Olive-brown back and coppery sides', x: 560, y: 260 }
 hazards:
   - kind: handling
     text: Keep fingers away from the long front fangs.

@@ -16,10 +16,10 @@ bodyType: snapper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Dark stripe from snout through eye, boldest when young', x: 125, y: 280 }
-  - { text: 'Gray to brick red, with rows of coppery dots', x: 560, y: 290 }
-  - { text: 'Dark-edged dorsal fin', x: 470, y: 135 }
-  - { text: 'Rounded anal fin', x: 790, y: 440 }
+  - { text: 'Dark stripe from snout through eye, boldest when young', x: 138, y: 286 }
+  - { text: 'Gray to brick red, with rows of coppery dots', x: 600, y: 300 }
+  - { text: 'Dark-edged dorsal fin', x: 500, y: 114 }
+  - { text: 'Rounded anal fin', x: 802, y: 438 }
 hazards:
   - kind: handling
     text: It snaps its canine teeth shut on fingers while being unhooked.

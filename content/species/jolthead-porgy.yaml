@@ -14,10 +14,10 @@ bodyType: flatSided
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Orange at the corner of the mouth', x: 125, y: 355 }
-  - { text: 'Blue line under the high-set eye', x: 205, y: 265 }
-  - { text: 'Long, sloping face', x: 135, y: 270 }
-  - { text: 'Silvery sides with a brassy sheen', x: 560, y: 290 }
+  - { text: 'Orange at the corner of the mouth', x: 164, y: 386 }
+  - { text: 'Blue line under the high-set eye', x: 240, y: 256 }
+  - { text: 'Long, sloping face', x: 158, y: 290 }
+  - { text: 'Silvery sides with a brassy sheen', x: 560, y: 280 }
 hazards:
   - kind: eating
     text: The biggest reef fish are an occasional cause of ciguatera.

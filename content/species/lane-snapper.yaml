@@ -14,7 +14,7 @@ bodyType: snapper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Eight to ten yellow stripes on pink sides', x: 520, y: 320 }
-  - { text: 'Smudgy dark spot below the soft dorsal fin', x: 700, y: 245 }
-  - { text: 'Rounded yellow anal fin', x: 790, y: 430 }
-  - { text: 'Red tail with a thin dark edge', x: 1120, y: 300 }
+  - { text: 'Eight to ten yellow stripes on pink sides', x: 580, y: 310 }
+  - { text: 'Smudgy dark spot below the soft dorsal fin', x: 690, y: 243 }
+  - { text: 'Rounded yellow anal fin', x: 794, y: 436 }
+  - { text: 'Red tail with a thin dark edge', x: 1096, y: 305 }

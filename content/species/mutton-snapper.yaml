@@ -14,10 +14,10 @@ bodyType: snapper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Small, crisp black spot on the upper back', x: 710, y: 235 }
-  - { text: 'Blue lines below and behind the eye', x: 160, y: 300 }
-  - { text: 'Pointed red anal fin', x: 800, y: 465 }
-  - { text: 'Olive back above pinkish sides', x: 470, y: 200 }
+  - { text: 'Small, crisp black spot on the upper back', x: 678, y: 233 }
+  - { text: 'Blue lines below and behind the eye', x: 200, y: 292 }
+  - { text: 'Pointed red anal fin', x: 828, y: 500 }
+  - { text: 'Olive back above pinkish sides', x: 470, y: 190 }
 hazards:
   - kind: eating
     text: Very large ones from tropical reefs occasionally carry ciguatera.

@@ -14,6 +14,6 @@ bodyType: grunt
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Bronze spots in slanting rows on a blue-gray back', x: 540, y: 240 }
-  - { text: 'Long, sloping snout with bronze streaks', x: 115, y: 295 }
-  - { text: 'Small, low mouth', x: 72, y: 325 }
+  - { text: 'Bronze spots in slanting rows on a blue-gray back', x: 540, y: 202 }
+  - { text: 'Long, sloping snout with bronze streaks', x: 156, y: 286 }
+  - { text: 'Small, low mouth', x: 96, y: 342 }

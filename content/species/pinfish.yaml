@@ -14,9 +14,9 @@ bodyType: flatSided
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Dark shoulder spot right on the lateral line', x: 335, y: 250 }
-  - { text: 'Thin blue and yellow stripes', x: 580, y: 300 }
-  - { text: 'Faint dark bars', x: 680, y: 260 }
+  - { text: 'Dark shoulder spot right on the lateral line', x: 348, y: 218 }
+  - { text: 'Thin blue and yellow stripes', x: 604, y: 290 }
+  - { text: 'Faint dark bars', x: 752, y: 282 }
 hazards:
   - kind: handling
     text: The needle-sharp dorsal spines give it its name; fold them back with your palm.

@@ -14,7 +14,7 @@ bodyType: snapper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Deeply forked red tail with long lobes', x: 1100, y: 200 }
-  - { text: 'Very large eye', x: 150, y: 278 }
-  - { text: 'Deep notch in the dorsal fin', x: 600, y: 205 }
-  - { text: 'Slender body, red above and pink below', x: 520, y: 300 }
+  - { text: 'Deeply forked red tail with long lobes', x: 1090, y: 180 }
+  - { text: 'Very large eye', x: 164, y: 269 }
+  - { text: 'Deep notch in the dorsal fin', x: 562, y: 200 }
+  - { text: 'Slender body, red above and pink below', x: 590, y: 305 }

@@ -14,6 +14,6 @@ bodyType: flatSided
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Pinkish silver with tiny blue dots', x: 540, y: 250 }
-  - { text: 'Steep, rounded forehead', x: 150, y: 235 }
-  - { text: 'Pink forked tail', x: 1080, y: 260 }
+  - { text: 'Pinkish silver with tiny blue dots', x: 540, y: 240 }
+  - { text: 'Steep, rounded forehead', x: 150, y: 228 }
+  - { text: 'Pink forked tail', x: 1056, y: 254 }

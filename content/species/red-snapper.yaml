@@ -17,9 +17,9 @@ bodyType: snapper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Red iris', x: 160, y: 262 }
-  - { text: 'Anal fin comes to a point', x: 800, y: 460 }
-  - { text: 'Rosy red sides, no spot on adults', x: 640, y: 260 }
+  - { text: 'Red iris', x: 198, y: 256 }
+  - { text: 'Anal fin comes to a point', x: 814, y: 504 }
+  - { text: 'Rosy red sides, no spot on adults', x: 660, y: 270 }
 hazards:
   - kind: handling
     text: The gill cover and dorsal spines slice a careless hand, so lift it with a gripper.

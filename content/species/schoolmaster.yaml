@@ -14,10 +14,10 @@ bodyType: snapper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'All fins yellow', x: 1070, y: 300 }
-  - { text: 'Narrow pale bars on the upper side', x: 540, y: 240 }
-  - { text: 'Broken blue line under the eye', x: 165, y: 302 }
-  - { text: 'Long, pointed snout', x: 90, y: 300 }
+  - { text: 'All fins yellow', x: 1050, y: 300 }
+  - { text: 'Narrow pale bars on the upper side', x: 573, y: 230 }
+  - { text: 'Broken blue line under the eye', x: 266, y: 297 }
+  - { text: 'Long, pointed snout', x: 104, y: 306 }
 hazards:
   - kind: eating
     text: The largest reef fish have been linked to ciguatera.

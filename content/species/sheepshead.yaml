@@ -14,9 +14,9 @@ bodyType: flatSided
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Five to seven black bars on silver gray', x: 560, y: 280 }
-  - { text: "Flat front teeth like a person's", x: 72, y: 335 }
-  - { text: 'Long, stout dorsal spines', x: 470, y: 110 }
+  - { text: 'Five to seven black bars on silver gray', x: 532, y: 270 }
+  - { text: "Flat front teeth like a person's", x: 152, y: 354 }
+  - { text: 'Long, stout dorsal spines', x: 486, y: 66 }
 hazards:
   - kind: handling
     text: Its thick spines and sharp gill covers make gloves worthwhile at the cleaning table.

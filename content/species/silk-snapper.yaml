@@ -14,7 +14,7 @@ bodyType: snapper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Bright yellow iris', x: 160, y: 262 }
-  - { text: 'Fine, wavy yellow lines on pink sides', x: 560, y: 300 }
-  - { text: 'Thin dark edge on the tail', x: 1125, y: 300 }
-  - { text: 'Pointed anal fin', x: 800, y: 455 }
+  - { text: 'Bright yellow iris', x: 196, y: 256 }
+  - { text: 'Fine, wavy yellow lines on pink sides', x: 580, y: 296 }
+  - { text: 'Thin dark edge on the tail', x: 1084, y: 305 }
+  - { text: 'Pointed anal fin', x: 820, y: 478 }

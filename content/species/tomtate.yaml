@@ -14,6 +14,6 @@ bodyType: grunt
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Black spot at the base of the tail', x: 975, y: 300 }
-  - { text: 'Yellow-bronze stripe from eye to tail', x: 560, y: 290 }
-  - { text: 'Thinner yellow stripe high on the back', x: 520, y: 230 }
+  - { text: 'Black spot at the base of the tail', x: 936, y: 306 }
+  - { text: 'Yellow-bronze stripe from eye to tail', x: 600, y: 288 }
+  - { text: 'Thinner yellow stripe high on the back', x: 470, y: 221 }

@@ -14,7 +14,7 @@ bodyType: snapper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Short snout and small, upturned mouth', x: 85, y: 300 }
-  - { text: 'Thin yellow lines along the lower side', x: 560, y: 340 }
-  - { text: 'Rounded anal fin', x: 790, y: 420 }
-  - { text: 'Slim vermilion body, large eye', x: 155, y: 275 }
+  - { text: 'Short snout and small, upturned mouth', x: 92, y: 308 }
+  - { text: 'Thin yellow lines along the lower side', x: 590, y: 340 }
+  - { text: 'Rounded anal fin', x: 770, y: 414 }
+  - { text: 'Slim vermilion body, large eye', x: 164, y: 270 }

@@ -14,7 +14,7 @@ bodyType: snapper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Large eye that nearly touches the top of the head', x: 155, y: 265 }
-  - { text: 'Yellowish edges on the tail and dorsal fin', x: 1110, y: 240 }
-  - { text: 'Last dorsal and anal rays drawn out', x: 880, y: 235 }
-  - { text: 'Pale pink back, silvery belly', x: 520, y: 300 }
+  - { text: 'Large eye that nearly touches the top of the head', x: 172, y: 259 }
+  - { text: 'Yellowish edges on the tail and dorsal fin', x: 1086, y: 232 }
+  - { text: 'Last dorsal and anal rays drawn out', x: 864, y: 232 }
+  - { text: 'Pale pink back, silvery belly', x: 540, y: 290 }

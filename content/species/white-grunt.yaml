@@ -14,6 +14,6 @@ bodyType: grunt
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Wavy blue and yellow stripes on the head only', x: 170, y: 290 }
-  - { text: 'Long snout with a large, thick-lipped mouth', x: 85, y: 330 }
-  - { text: 'Large, bronze-edged scales on the upper side', x: 540, y: 230 }
+  - { text: 'Wavy blue and yellow stripes on the head only', x: 262, y: 302 }
+  - { text: 'Long snout with a large, thick-lipped mouth', x: 110, y: 346 }
+  - { text: 'Large, bronze-edged scales on the upper side', x: 520, y: 196 }

@@ -14,6 +14,6 @@ bodyType: snapper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Yellow stripe that widens from snout to tail', x: 620, y: 295 }
-  - { text: 'Deeply forked yellow tail', x: 1080, y: 220 }
-  - { text: 'Yellow spots on a blue-gray back', x: 520, y: 225 }
+  - { text: 'Yellow stripe that widens from snout to tail', x: 620, y: 292 }
+  - { text: 'Deeply forked yellow tail', x: 1060, y: 196 }
+  - { text: 'Yellow spots on a blue-gray back', x: 480, y: 228 }

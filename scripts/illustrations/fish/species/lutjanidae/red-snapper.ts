@@ -42,11 +42,11 @@ export default {
     },
     {
       base: '668,100% 806,100%',
-      edge: '686,464 730,502 794,524! 818,456 838,390',
+      edge: '688,460 746,498 832,524! 826,454 836,388',
       spines: 3,
       rays: 9,
       spineShare: 30,
-      rounding: 6,
+      rounding: 3,
       colors: '#ee8a80 #dc423e'
     },
     { base: '366,93% 408,95%', edge: '480,546 474,504 452,466', spines: 1, rays: 6, colors: '#f3aaa0 #e2524a' },
