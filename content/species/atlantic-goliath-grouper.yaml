@@ -17,10 +17,10 @@ bodyType: grouper
 lengthType: total
 protection: someWaters
 markPoints:
-  - { text: 'Rounded tail', x: 1125, y: 300 }
-  - { text: 'Broad, flat head with very small eyes', x: 150, y: 255 }
-  - { text: 'Small black spots and uneven dark bars on olive', x: 520, y: 290 }
-  - { text: 'Very low spiny dorsal fin', x: 450, y: 160 }
+  - { text: 'Rounded tail', x: 1122, y: 305 }
+  - { text: 'Broad, flat head with very small eyes', x: 156, y: 250 }
+  - { text: 'Small black spots and uneven dark bars on olive-brown', x: 590, y: 270 }
+  - { text: 'Very low spiny dorsal fin', x: 500, y: 122 }
 hazards:
   - kind: handling
     text: Unhook a big one in the water, because its own weight injures it on deck.

@@ -14,10 +14,10 @@ bodyType: grouper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Rows of dark, boxy blotches', x: 560, y: 250 }
-  - { text: 'Small brassy spots on head and lower side', x: 230, y: 330 }
-  - { text: 'Wide black borders on the rear fins', x: 1115, y: 300 }
-  - { text: 'Thin orange edge on the pectoral fin', x: 440, y: 350 }
+  - { text: 'Rows of dark, boxy blotches', x: 578, y: 246 }
+  - { text: 'Small brassy spots on head and lower side', x: 262, y: 330 }
+  - { text: 'Wide black borders on the rear fins', x: 1118, y: 306 }
+  - { text: 'Thin orange edge on the pectoral fin', x: 518, y: 352 }
 hazards:
   - kind: eating
     text: Large ones from coral reefs may hold ciguatera toxin.

@@ -14,6 +14,6 @@ bodyType: generic
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Pale scale centers form rows on a blackish body', x: 560, y: 300 }
-  - { text: 'White tabs and bands on the dorsal fin', x: 470, y: 145 }
-  - { text: 'Streamer on the top corner of the tail', x: 1130, y: 225 }
+  - { text: 'Pale scale centers form rows on a blackish body', x: 580, y: 290 }
+  - { text: 'White tabs and bands on the dorsal fin', x: 452, y: 96 }
+  - { text: 'Streamer on the top corner of the tail', x: 1132, y: 214 }

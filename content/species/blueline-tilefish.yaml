@@ -14,9 +14,9 @@ bodyType: tilefish
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Blue line, edged in gold, from snout to eye', x: 125, y: 285 }
-  - { text: 'No crest on the head', x: 255, y: 205 }
-  - { text: 'Long, even dorsal fin on an olive-gray body', x: 620, y: 180 }
+  - { text: 'Blue line, edged in gold, from snout to eye', x: 128, y: 292 }
+  - { text: 'No crest on the head', x: 250, y: 176 }
+  - { text: 'Long, even dorsal fin on an olive-gray body', x: 620, y: 168 }
 hazards:
   - kind: eating
     text: Federal mercury advice lists Gulf tilefish among the fish that children and expectant mothers should skip.

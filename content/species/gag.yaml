@@ -17,9 +17,9 @@ bodyType: grouper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Wavy, kiss-shaped marks on gray-brown sides', x: 560, y: 270 }
-  - { text: 'Notch and lobe at the corner of the cheek', x: 255, y: 335 }
-  - { text: 'Thin white edge on dark tail and anal fins', x: 1130, y: 300 }
+  - { text: 'Wavy, kiss-shaped marks on gray-brown sides', x: 566, y: 262 }
+  - { text: 'Notch and lobe at the corner of the cheek', x: 264, y: 332 }
+  - { text: 'Thin white edge on dark tail and anal fins', x: 1128, y: 305 }
 hazards:
   - kind: handling
     text: Sharp gill rakers shred fingers slipped under the gill cover.

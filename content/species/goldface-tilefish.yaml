@@ -14,9 +14,9 @@ bodyType: tilefish
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Broad gold streak from below the eye to the snout', x: 130, y: 290 }
-  - { text: 'Dark spot above the pectoral fin base', x: 315, y: 305 }
-  - { text: 'Silvery sides with a yellow cast', x: 580, y: 290 }
+  - { text: 'Broad gold streak from below the eye to the snout', x: 140, y: 279 }
+  - { text: 'Dark spot above the pectoral fin base', x: 334, y: 306 }
+  - { text: 'Silvery sides with a yellow cast', x: 600, y: 290 }
 hazards:
   - kind: eating
     text: Treat it like other Gulf tilefish, which run high in mercury.

@@ -14,6 +14,6 @@ bodyType: grouper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Three to five black or white dots below the dorsal fin', x: 620, y: 210 }
-  - { text: 'Rounded tail', x: 1125, y: 300 }
-  - { text: 'Orange-brown spots all over a gray body', x: 500, y: 310 }
+  - { text: 'Three to five black or white dots below the dorsal fin', x: 590, y: 198 }
+  - { text: 'Rounded tail', x: 1122, y: 309 }
+  - { text: 'Orange-brown spots all over a gray body', x: 640, y: 320 }

@@ -14,7 +14,7 @@ bodyType: grouper
 lengthType: total
 protection: everywhere
 markPoints:
-  - { text: 'Black saddle just ahead of the tail', x: 945, y: 265 }
-  - { text: 'Five dark bars on a pale body', x: 560, y: 280 }
-  - { text: 'Dark stripe from snout through eye to dorsal fin', x: 220, y: 235 }
-  - { text: 'Black dots around the eye', x: 175, y: 290 }
+  - { text: 'Black saddle just ahead of the tail', x: 928, y: 282 }
+  - { text: 'Five dark bars on a pale body', x: 542, y: 280 }
+  - { text: 'Dark stripe from snout through eye to dorsal fin', x: 268, y: 220 }
+  - { text: 'Black dots around the eye', x: 196, y: 298 }

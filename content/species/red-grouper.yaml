@@ -14,9 +14,9 @@ bodyType: grouper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Tall spiny dorsal fin with a smooth, unnotched edge', x: 430, y: 125 }
-  - { text: 'Rusty red with scattered pale blotches', x: 580, y: 290 }
-  - { text: 'Tiny black dots around the eye', x: 170, y: 285 }
+  - { text: 'Tall spiny dorsal fin with a smooth, unnotched edge', x: 440, y: 82 }
+  - { text: 'Rusty red with scattered pale blotches', x: 600, y: 290 }
+  - { text: 'Tiny black dots around the eye', x: 188, y: 298 }
 hazards:
   - kind: handling
     text: The dorsal spines are long and stiff, and stand up when it thrashes.

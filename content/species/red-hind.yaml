@@ -14,9 +14,9 @@ bodyType: grouper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Wide black borders on the tail and rear fins', x: 1115, y: 300 }
-  - { text: 'Red spots on a pale body, with no dark saddles', x: 580, y: 260 }
-  - { text: 'Yellow tips on the dorsal spines', x: 450, y: 140 }
+  - { text: 'Wide black borders on the tail and rear fins', x: 1118, y: 309 }
+  - { text: 'Red spots on a pale body, with no dark saddles', x: 600, y: 270 }
+  - { text: 'Yellow tips on the dorsal spines', x: 470, y: 116 }
 hazards:
   - kind: eating
     text: Reef fish from the tropics now and then carry ciguatera.

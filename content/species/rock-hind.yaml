@@ -14,6 +14,6 @@ bodyType: grouper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Dark blotches along the base of the dorsal fin', x: 620, y: 205 }
-  - { text: 'Dark saddle ahead of the tail', x: 945, y: 268 }
-  - { text: 'Red-brown spots, larger toward the belly', x: 520, y: 370 }
+  - { text: 'Dark blotches along the base of the dorsal fin', x: 640, y: 192 }
+  - { text: 'Dark saddle ahead of the tail', x: 926, y: 276 }
+  - { text: 'Red-brown spots, larger toward the belly', x: 600, y: 390 }

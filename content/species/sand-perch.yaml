@@ -14,9 +14,9 @@ bodyType: generic
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Electric blue lines across the face', x: 140, y: 300 }
-  - { text: 'Dark bars crossed by blue and orange lines', x: 560, y: 280 }
-  - { text: 'Two fans of spines on the cheek', x: 245, y: 320 }
+  - { text: 'Electric blue lines across the face', x: 196, y: 310 }
+  - { text: 'Dark bars crossed by blue and orange lines', x: 556, y: 270 }
+  - { text: 'Two fans of spines on the cheek', x: 258, y: 324 }
 hazards:
   - kind: handling
     text: The cheek spines prick when the fish flares its gills.

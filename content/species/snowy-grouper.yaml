@@ -14,6 +14,6 @@ bodyType: grouper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Rows of white spots, fading on big fish', x: 560, y: 290 }
-  - { text: 'Dark saddle ahead of the tail, boldest when young', x: 945, y: 275 }
-  - { text: 'Black edge on the spiny dorsal fin', x: 450, y: 140 }
+  - { text: 'Rows of white spots, fading on big fish', x: 580, y: 300 }
+  - { text: 'Dark saddle ahead of the tail, boldest when young', x: 924, y: 290 }
+  - { text: 'Black edge on the spiny dorsal fin', x: 462, y: 88 }

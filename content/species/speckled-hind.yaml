@@ -14,6 +14,6 @@ bodyType: grouper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Dense white speckles over body and fins', x: 560, y: 280 }
-  - { text: 'Deep, dark red-brown body', x: 450, y: 350 }
-  - { text: 'Square tail with sharp corners', x: 1125, y: 230 }
+  - { text: 'Dense white speckles over body and fins', x: 580, y: 260 }
+  - { text: 'Deep, dark red-brown body', x: 590, y: 390 }
+  - { text: 'Square tail with sharp corners', x: 1130, y: 210 }

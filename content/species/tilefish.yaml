@@ -14,9 +14,9 @@ bodyType: tilefish
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Fleshy crest on top of the head', x: 255, y: 170 }
-  - { text: 'Yellow spots over a blue-green back', x: 560, y: 250 }
-  - { text: 'Big, blunt head with a pale chin', x: 120, y: 320 }
+  - { text: 'Fleshy crest on top of the head', x: 276, y: 142 }
+  - { text: 'Yellow spots over a blue-green back', x: 560, y: 240 }
+  - { text: 'Big, blunt head with a pale chin', x: 120, y: 372 }
 hazards:
   - kind: eating
     text: Gulf tilefish is very high in mercury, and the FDA tells children and pregnant or nursing women to avoid it.

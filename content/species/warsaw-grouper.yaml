@@ -14,9 +14,9 @@ bodyType: grouper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Very long second dorsal spine', x: 395, y: 95 }
-  - { text: 'Plain dark red-brown to almost black', x: 600, y: 290 }
-  - { text: 'Square tail', x: 1125, y: 300 }
+  - { text: 'Very long second dorsal spine', x: 426, y: 56 }
+  - { text: 'Plain dark red-brown to almost black', x: 640, y: 300 }
+  - { text: 'Square tail', x: 1126, y: 324 }
 hazards:
   - kind: eating
     text: A fish this old and large can be high in mercury.

@@ -14,7 +14,7 @@ bodyType: grouper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Yellow edges on the dorsal and pectoral fins', x: 520, y: 145 }
-  - { text: 'Thin pale blue line from eye to cheek corner', x: 215, y: 305 }
-  - { text: 'Tan to gray-brown body, plain in adults', x: 600, y: 290 }
-  - { text: 'Yellow iris', x: 165, y: 262 }
+  - { text: 'Yellow edges on the dorsal and pectoral fins', x: 490, y: 104 }
+  - { text: 'Thin pale blue line from eye to cheek corner', x: 246, y: 323 }
+  - { text: 'Tan to gray-brown body, plain in adults', x: 640, y: 300 }
+  - { text: 'Yellow iris', x: 174, y: 266 }

@@ -14,9 +14,9 @@ bodyType: grouper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Outer third of the pectoral fin bright yellow', x: 430, y: 350 }
-  - { text: 'Oval dark blotches in rows', x: 580, y: 250 }
-  - { text: 'Small red spots low on the head and body', x: 520, y: 370 }
+  - { text: 'Outer third of the pectoral fin bright yellow', x: 504, y: 352 }
+  - { text: 'Oval dark blotches in rows', x: 590, y: 242 }
+  - { text: 'Small red spots low on the head and body', x: 620, y: 396 }
 hazards:
   - kind: eating
     text: 'Its scientific name means venomous for a reason: big ones frequently cause ciguatera.'

@@ -14,7 +14,7 @@ bodyType: grouper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Bright yellow in and around the mouth', x: 130, y: 330 }
-  - { text: 'Tail fringed with short, even ray tips', x: 1125, y: 300 }
-  - { text: 'Small, close-set brown spots', x: 560, y: 270 }
-  - { text: 'Yellowish edge on the spiny dorsal fin', x: 450, y: 150 }
+  - { text: 'Bright yellow in and around the mouth', x: 150, y: 336 }
+  - { text: 'Tail fringed with short, even ray tips', x: 1124, y: 307 }
+  - { text: 'Small, close-set brown spots', x: 580, y: 260 }
+  - { text: 'Yellowish edge on the spiny dorsal fin', x: 470, y: 114 }
