@@ -14,7 +14,7 @@ bodyType: flatSided
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Steep, angular forehead', x: 150, y: 215 }
-  - { text: 'Threads trail from the dorsal and anal fins when young', x: 720, y: 100 }
-  - { text: 'Pearly, flat sides that look scaleless', x: 520, y: 300 }
-  - { text: 'Long, curved pectoral fin', x: 430, y: 310 }
+  - { text: 'Steep, angular forehead', x: 166, y: 214 }
+  - { text: 'Threads trail from the dorsal and anal fins when young', x: 740, y: 84 }
+  - { text: 'Pearly, flat sides that look scaleless', x: 540, y: 392 }
+  - { text: 'Long, curved pectoral fin', x: 480, y: 312 }

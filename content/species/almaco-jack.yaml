@@ -14,9 +14,9 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Tall, sickle-shaped second dorsal fin', x: 600, y: 105 }
-  - { text: 'Deep, flattened, dusky body', x: 520, y: 300 }
-  - { text: 'Dark band from the eye up to the nape', x: 215, y: 230 }
+  - { text: 'Tall, sickle-shaped second dorsal fin', x: 604, y: 88 }
+  - { text: 'Deep, flattened, dusky body', x: 540, y: 340 }
+  - { text: 'Dark band from the eye up to the nape', x: 258, y: 238 }
 hazards:
   - kind: eating
     text: Big ones from tropical reefs have caused ciguatera.

@@ -14,9 +14,9 @@ bodyType: slender
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Ribbon body tapers to a thread, with no tail fin', x: 1080, y: 305 }
-  - { text: 'Long, barbed fangs', x: 85, y: 300 }
-  - { text: 'Dorsal fin runs the length of the back', x: 560, y: 250 }
+  - { text: 'Ribbon body tapers to a thread, with no tail fin', x: 1110, y: 282 }
+  - { text: 'Long fangs and a jutting lower jaw', x: 76, y: 294 }
+  - { text: 'Dorsal fin runs the length of the back', x: 560, y: 238 }
 hazards:
   - kind: handling
     text: The fangs are barbed and tear on the way out.

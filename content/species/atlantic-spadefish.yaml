@@ -14,6 +14,6 @@ bodyType: flatSided
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Four to six black bars, fading with age', x: 560, y: 300 }
-  - { text: 'Tall, swept-back dorsal and anal fins', x: 790, y: 90 }
-  - { text: 'Round, flat body with a blunt face', x: 190, y: 300 }
+  - { text: 'Four to six black bars, fading with age', x: 618, y: 300 }
+  - { text: 'Tall, swept-back dorsal and anal fins', x: 760, y: 84 }
+  - { text: 'Round, flat body with a blunt face', x: 254, y: 310 }

@@ -14,9 +14,9 @@ bodyType: generic
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Rounded dorsal and anal fins look like extra tails', x: 930, y: 185 }
-  - { text: 'Mottled brown, black or yellow body', x: 540, y: 300 }
-  - { text: 'Small eye far forward, under a dished forehead', x: 135, y: 275 }
+  - { text: 'Rounded dorsal and anal fins look like extra tails', x: 920, y: 164 }
+  - { text: 'Mottled brown, black or yellow body', x: 560, y: 320 }
+  - { text: 'Small eye far forward, under a dished forehead', x: 178, y: 280 }
 hazards:
   - kind: handling
     text: The cheek plate is serrated and cuts like a bread knife.

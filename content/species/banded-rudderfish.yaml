@@ -14,7 +14,7 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'White tips on the tail', x: 1125, y: 175 }
-  - { text: "Short anal fin, about half the soft dorsal's length", x: 820, y: 385 }
-  - { text: 'Slender body with a faint amber stripe', x: 560, y: 295 }
-  - { text: 'Eye band reaches the first dorsal fin', x: 225, y: 240 }
+  - { text: 'White tips on the tail', x: 1124, y: 180 }
+  - { text: "Short anal fin, about half the soft dorsal's length", x: 820, y: 360 }
+  - { text: 'Slender, with an amber stripe and bars that fade with age', x: 574, y: 294 }
+  - { text: 'Eye band reaches the first dorsal fin', x: 300, y: 222 }

@@ -14,10 +14,10 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Black tips on the tail', x: 1120, y: 175 }
-  - { text: 'Small black spot on the gill cover', x: 290, y: 275 }
-  - { text: 'Hard scutes along the rear of the side', x: 860, y: 300 }
-  - { text: 'Olive to blue-green back', x: 500, y: 225 }
+  - { text: 'Black tips on the tail', x: 1116, y: 164 }
+  - { text: 'Small black spot on the gill cover', x: 280, y: 254 }
+  - { text: 'Hard scutes along the rear of the side', x: 860, y: 306 }
+  - { text: 'Olive to blue-green back', x: 500, y: 206 }
 hazards:
   - kind: handling
     text: The ridge of scutes by the tail can scrape a palm raw.

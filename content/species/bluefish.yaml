@@ -14,10 +14,10 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Big mouth with a row of razor teeth', x: 90, y: 315 }
-  - { text: 'Dark blotch at the pectoral fin base', x: 305, y: 325 }
-  - { text: 'Low first dorsal fin ahead of a long second', x: 450, y: 195 }
-  - { text: 'Blue-green back over silver sides', x: 620, y: 245 }
+  - { text: 'Big mouth with a row of razor teeth', x: 108, y: 320 }
+  - { text: 'Dark blotch at the pectoral fin base', x: 318, y: 330 }
+  - { text: 'Low first dorsal fin ahead of a long second', x: 436, y: 172 }
+  - { text: 'Blue-green back over silver sides', x: 640, y: 238 }
 hazards:
   - kind: handling
     text: It watches your hand and bites at it, even lying on deck.

@@ -14,10 +14,10 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Black blotch low on the pectoral fin', x: 360, y: 350 }
-  - { text: 'Black spot on the edge of the gill cover', x: 295, y: 275 }
-  - { text: 'Steep, blunt forehead', x: 130, y: 235 }
-  - { text: 'Yellow anal fin and lower tail', x: 690, y: 430 }
+  - { text: 'Black blotch low on the pectoral fin', x: 362, y: 346 }
+  - { text: 'Black spot on the edge of the gill cover', x: 306, y: 258 }
+  - { text: 'Steep, blunt forehead', x: 128, y: 228 }
+  - { text: 'Yellow anal fin and lower tail', x: 668, y: 466 }
 hazards:
   - kind: handling
     text: Grab the tail with a glove, as the bony scutes there are sharp.

@@ -14,10 +14,10 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'One long dorsal fin from head to tail', x: 520, y: 170 }
-  - { text: 'Green and gold sides flecked with blue', x: 560, y: 310 }
-  - { text: 'Tall, blunt forehead on males', x: 90, y: 240 }
-  - { text: 'Long, deeply forked tail', x: 1080, y: 210 }
+  - { text: 'One long dorsal fin from head to tail', x: 520, y: 168 }
+  - { text: 'Green and gold sides flecked with blue', x: 560, y: 316 }
+  - { text: 'Tall, blunt forehead on males', x: 84, y: 226 }
+  - { text: 'Long, deeply forked tail', x: 1072, y: 214 }
 hazards:
   - kind: handling
     text: It goes wild on deck and flings hooks about, so swing it straight into the box.

@@ -14,7 +14,7 @@ bodyType: flatSided
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Yellow throat, belly and anal fin', x: 480, y: 410 }
-  - { text: 'Blunt snout with a small mouth', x: 75, y: 310 }
-  - { text: 'Short dorsal lobe that starts ahead of the anal fin', x: 610, y: 135 }
-  - { text: 'Forked tail with no hard scutes before it', x: 960, y: 300 }
+  - { text: 'Yellow throat, belly and anal fin', x: 460, y: 442 }
+  - { text: 'Blunt snout with a small mouth', x: 116, y: 324 }
+  - { text: 'Short dorsal lobe that starts ahead of the anal fin', x: 606, y: 116 }
+  - { text: 'Forked tail with no hard scutes before it', x: 920, y: 306 }

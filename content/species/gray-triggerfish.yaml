@@ -14,10 +14,10 @@ bodyType: flatSided
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Stout, locking first dorsal spine', x: 375, y: 95 }
-  - { text: 'Tiny mouth, with the eye set high and far back', x: 255, y: 220 }
-  - { text: 'Small blue spots and lines on olive gray', x: 560, y: 230 }
-  - { text: 'Tail tips drawn out on adults', x: 1125, y: 190 }
+  - { text: 'Stout, locking first dorsal spine', x: 370, y: 92 }
+  - { text: 'Eye set high, far back from the tiny mouth', x: 306, y: 214 }
+  - { text: 'Small blue spots and lines on olive gray', x: 580, y: 226 }
+  - { text: 'Tail tips drawn out on adults', x: 1090, y: 170 }
 hazards:
   - kind: handling
     text: It bites on purpose, and its chisel teeth take a piece with them.

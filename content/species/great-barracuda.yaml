@@ -14,10 +14,10 @@ bodyType: slender
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Inky blotches on the lower rear side', x: 780, y: 330 }
-  - { text: 'Jutting lower jaw with dagger teeth', x: 85, y: 310 }
-  - { text: 'Two small dorsal fins, far apart', x: 460, y: 215 }
-  - { text: 'Dark tail with pale tips', x: 1115, y: 210 }
+  - { text: 'Inky blotches on the lower rear side', x: 782, y: 326 }
+  - { text: 'Jutting lower jaw with dagger teeth', x: 84, y: 310 }
+  - { text: 'Two small dorsal fins, far apart', x: 476, y: 198 }
+  - { text: 'Dark tail with pale tips', x: 1134, y: 202 }
 hazards:
   - kind: handling
     text: It can leap into a boat with its jaws open, and the teeth cut deep.

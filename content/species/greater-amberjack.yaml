@@ -14,10 +14,10 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Dark band through the eye to the first dorsal fin', x: 220, y: 235 }
-  - { text: 'Low front lobe on the second dorsal fin', x: 590, y: 160 }
-  - { text: 'Amber stripe along the side', x: 560, y: 290 }
-  - { text: 'Wide, rounded end of the upper jaw', x: 150, y: 322 }
+  - { text: 'Dark band through the eye to the first dorsal fin', x: 276, y: 220 }
+  - { text: 'Low front lobe on the second dorsal fin', x: 580, y: 152 }
+  - { text: 'Amber stripe along the side', x: 560, y: 286 }
+  - { text: 'Wide, rounded end of the upper jaw', x: 148, y: 324 }
 hazards:
   - kind: eating
     text: Large amberjack can carry ciguatera, and spoil into scombroid poisoning if left warm.

@@ -14,10 +14,10 @@ bodyType: generic
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'First three dorsal spines long and trailing', x: 450, y: 75 }
-  - { text: 'Long, pig-like snout, dark on top in males', x: 120, y: 305 }
-  - { text: 'Black spot at the rear base of the dorsal fin', x: 860, y: 250 }
-  - { text: 'Crescent tail with a dark bar at its base', x: 1020, y: 300 }
+  - { text: 'First three dorsal spines long and trailing', x: 500, y: 60 }
+  - { text: 'Long, pig-like snout, dark on top in males', x: 160, y: 334 }
+  - { text: 'Black spot at the rear base of the dorsal fin', x: 786, y: 278 }
+  - { text: 'Crescent tail with a dark bar at its base', x: 964, y: 330 }
 hazards:
   - kind: eating
     text: Large hogfish from Caribbean reefs have been tied to ciguatera.

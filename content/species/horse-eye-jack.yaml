@@ -14,10 +14,10 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Very large eye', x: 155, y: 268 }
-  - { text: 'Bright yellow tail', x: 1075, y: 230 }
-  - { text: 'Dark scutes ahead of the tail', x: 890, y: 300 }
-  - { text: 'No blotch on the pectoral fin', x: 380, y: 335 }
+  - { text: 'Very large eye', x: 170, y: 262 }
+  - { text: 'Bright yellow tail', x: 1054, y: 218 }
+  - { text: 'Dark scutes ahead of the tail', x: 870, y: 308 }
+  - { text: 'No blotch on the pectoral fin', x: 376, y: 328 }
 hazards:
   - kind: eating
     text: It ranks high among the jacks for ciguatera.

@@ -14,7 +14,7 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Eye band ends well short of the dorsal fin', x: 215, y: 240 }
-  - { text: 'Large eye', x: 155, y: 275 }
-  - { text: 'Narrow end of the upper jaw', x: 145, y: 322 }
-  - { text: 'Fairly deep body, olive-brown above', x: 520, y: 240 }
+  - { text: 'Eye band ends well short of the dorsal fin', x: 234, y: 206 }
+  - { text: 'Large eye', x: 176, y: 276 }
+  - { text: 'Narrow end of the upper jaw', x: 156, y: 336 }
+  - { text: 'Fairly deep body, olive-brown above', x: 540, y: 220 }

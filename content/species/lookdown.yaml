@@ -14,6 +14,6 @@ bodyType: flatSided
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Very steep, long face with a low mouth', x: 220, y: 280 }
-  - { text: 'Long, trailing lobes on the dorsal and anal fins', x: 720, y: 90 }
-  - { text: 'Thin, mirror-like body', x: 540, y: 310 }
+  - { text: 'Very steep, long face with a low mouth', x: 276, y: 344 }
+  - { text: 'Long, trailing lobes on the dorsal and anal fins', x: 700, y: 54 }
+  - { text: 'Thin, mirror-like body', x: 560, y: 390 }

@@ -14,7 +14,7 @@ bodyType: flatSided
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Long, dark, sickle-shaped dorsal fin', x: 690, y: 85 }
-  - { text: 'Orange-yellow patch ahead of the anal fin', x: 540, y: 430 }
-  - { text: 'Very deep body with a high, rounded forehead', x: 200, y: 220 }
-  - { text: 'Dark, deeply forked tail', x: 1080, y: 190 }
+  - { text: 'Long, dark, sickle-shaped dorsal fin', x: 620, y: 64 }
+  - { text: 'Orange-yellow patch ahead of the anal fin', x: 520, y: 472 }
+  - { text: 'Very deep body with a high, rounded forehead', x: 204, y: 194 }
+  - { text: 'Dark, deeply forked tail', x: 1020, y: 176 }

@@ -14,7 +14,7 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Two blue stripes with yellow between them', x: 560, y: 298 }
-  - { text: 'Small finlet above and below, just ahead of the tail', x: 950, y: 275 }
-  - { text: 'Pointed head with a small mouth', x: 85, y: 300 }
-  - { text: 'Deeply forked, yellowish tail', x: 1080, y: 210 }
+  - { text: 'Two blue stripes with yellow between them', x: 560, y: 300 }
+  - { text: 'Small finlet above and below, just ahead of the tail', x: 938, y: 272 }
+  - { text: 'Pointed head with a small mouth', x: 88, y: 304 }
+  - { text: 'Deeply forked, yellowish tail', x: 1074, y: 210 }
