@@ -14,10 +14,10 @@ bodyType: generic
 lengthType: total
 protection: none
 markPoints:
-  - { text: "Short, broad snout like an alligator's", x: 120, y: 300 }
-  - { text: 'Hard, diamond-shaped scales', x: 560, y: 295 }
-  - { text: 'Spotted dorsal and anal fins set far back', x: 920, y: 235 }
-  - { text: 'Rounded tail', x: 1120, y: 300 }
+  - { text: "Short, broad snout like an alligator's", x: 104, y: 304 }
+  - { text: 'Hard, diamond-shaped scales', x: 560, y: 296 }
+  - { text: 'Spotted dorsal and anal fins set far back', x: 950, y: 226 }
+  - { text: 'Rounded tail', x: 1126, y: 304 }
 hazards:
   - kind: handling
     text: Teeth stick out along the jaws, and the scale edges cut when it thrashes.

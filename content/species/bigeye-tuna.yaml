@@ -14,10 +14,10 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Very large eye in a big head', x: 165, y: 278 }
-  - { text: 'Short second dorsal and anal fins, even on big fish', x: 650, y: 140 }
-  - { text: 'Yellow finlets with black edges', x: 870, y: 255 }
-  - { text: 'Long pectoral fin on a barrel-shaped body', x: 540, y: 310 }
+  - { text: 'Very large eye in a big head', x: 168, y: 274 }
+  - { text: 'Short second dorsal and anal fins, even on big fish', x: 690, y: 150 }
+  - { text: 'Yellow finlets with black edges', x: 838, y: 246 }
+  - { text: 'Long pectoral fin on a barrel-shaped body', x: 570, y: 286 }
 hazards:
   - kind: eating
     text: It is on the FDA's list of high-mercury fish for children and pregnant or nursing women to avoid.

@@ -14,9 +14,9 @@ bodyType: deepTuna
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Dusky finlets edged in white, never bright yellow', x: 860, y: 255 }
-  - { text: 'Bronze-gold band along the side', x: 540, y: 280 }
-  - { text: 'Dark, short second dorsal fin', x: 640, y: 150 }
+  - { text: 'Dusky finlets edged in white, never bright yellow', x: 846, y: 260 }
+  - { text: 'Bronze-gold band along the side', x: 620, y: 284 }
+  - { text: 'Dark, short second dorsal fin', x: 652, y: 172 }
 hazards:
   - kind: eating
     text: Poorly chilled fish can bring on scombroid poisoning, and large ones are high in mercury.

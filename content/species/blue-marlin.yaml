@@ -14,10 +14,10 @@ bodyType: generic
 lengthType: lowerJawFork
 protection: none
 markPoints:
-  - { text: 'Pointed dorsal fin, lower than the body is deep', x: 400, y: 165 }
-  - { text: 'Pale blue bars on a cobalt back', x: 640, y: 285 }
-  - { text: 'Pointed anal fin', x: 770, y: 395 }
-  - { text: 'Stout, round bill', x: 130, y: 290 }
+  - { text: 'Pointed dorsal fin, lower than the body is deep', x: 414, y: 130 }
+  - { text: 'Pale blue bars on a cobalt back', x: 650, y: 280 }
+  - { text: 'Pointed anal fin', x: 752, y: 422 }
+  - { text: 'Stout, round bill', x: 110, y: 302 }
 hazards:
   - kind: handling
     text: The bill and a lunging fish can maim whoever holds the leader.

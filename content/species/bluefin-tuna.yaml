@@ -14,10 +14,10 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Very short pectoral fin', x: 420, y: 305 }
-  - { text: 'Reddish-brown second dorsal fin, taller than the first', x: 650, y: 120 }
-  - { text: 'Dark keel at the base of the tail', x: 980, y: 300 }
-  - { text: 'Massive body, blue-black above', x: 500, y: 220 }
+  - { text: 'Very short pectoral fin', x: 452, y: 312 }
+  - { text: 'Reddish-brown second dorsal fin, taller than the first', x: 684, y: 112 }
+  - { text: 'Dark keel at the base of the tail', x: 976, y: 304 }
+  - { text: 'Massive body, blue-black above', x: 500, y: 206 }
 hazards:
   - kind: eating
     text: Giants have had decades to accumulate mercury.

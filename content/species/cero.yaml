@@ -14,9 +14,9 @@ bodyType: slender
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Bronze stripe from pectoral fin to tail', x: 600, y: 300 }
-  - { text: 'Yellow dashes and dots above and below the stripe', x: 500, y: 325 }
-  - { text: 'Blue-black front on the first dorsal fin', x: 325, y: 205 }
+  - { text: 'Bronze stripe from pectoral fin to tail', x: 720, y: 304 }
+  - { text: 'Yellow dashes and dots above and below the stripe', x: 500, y: 330 }
+  - { text: 'Blue-black front on the first dorsal fin', x: 322, y: 192 }
 hazards:
   - kind: handling
     text: Unhook it with pliers to stay clear of the blade-like teeth.

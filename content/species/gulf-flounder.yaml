@@ -14,6 +14,6 @@ bodyType: flounder
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Three ringed eyespots in a triangle', x: 720, y: 300 }
-  - { text: 'White flecks on sandy brown', x: 480, y: 340 }
-  - { text: 'Eyes together on the left side of the head', x: 175, y: 255 }
+  - { text: 'Three ringed eyespots in a triangle', x: 752, y: 302 }
+  - { text: 'White flecks on sandy brown', x: 620, y: 370 }
+  - { text: 'Eyes together on the left side of the head', x: 201, y: 264 }

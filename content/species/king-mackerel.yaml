@@ -14,9 +14,9 @@ bodyType: slender
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Lateral line drops sharply below the second dorsal fin', x: 630, y: 300 }
-  - { text: 'First dorsal fin plain, with no black patch', x: 340, y: 215 }
-  - { text: 'Iron-gray back and unspotted silver sides on adults', x: 480, y: 290 }
+  - { text: 'Lateral line drops sharply below the second dorsal fin', x: 612, y: 307 }
+  - { text: 'First dorsal fin plain, with no black patch', x: 326, y: 202 }
+  - { text: 'Iron-gray back and unspotted silver sides on adults', x: 460, y: 304 }
 hazards:
   - kind: handling
     text: Its teeth cut at a touch, including on a dead fish sliding around the deck.

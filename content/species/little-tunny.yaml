@@ -14,9 +14,9 @@ bodyType: deepTuna
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Wavy, worm-like lines on the rear of the back', x: 720, y: 240 }
-  - { text: 'A few dark spots below the pectoral fin', x: 350, y: 365 }
-  - { text: 'First dorsal fin tall in front, then sharply lower', x: 385, y: 135 }
+  - { text: 'Wavy, worm-like lines on the rear of the back', x: 660, y: 250 }
+  - { text: 'A few dark spots below the pectoral fin', x: 356, y: 360 }
+  - { text: 'First dorsal fin tall in front, then sharply lower', x: 374, y: 130 }
 hazards:
   - kind: eating
     text: If you do eat it, chill it instantly to prevent scombroid poisoning.

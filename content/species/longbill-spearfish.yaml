@@ -14,10 +14,10 @@ bodyType: generic
 lengthType: lowerJawFork
 protection: everywhere
 markPoints:
-  - { text: 'Short bill, not far beyond the lower jaw', x: 110, y: 295 }
-  - { text: 'Unspotted dorsal fin stays high along the back', x: 620, y: 215 }
-  - { text: 'Very slim, flat-sided body', x: 600, y: 305 }
-  - { text: 'Vent far in front of the anal fin', x: 660, y: 340 }
+  - { text: 'Short bill for a billfish', x: 74, y: 311 }
+  - { text: 'Unspotted dorsal fin stays high along the back', x: 620, y: 224 }
+  - { text: 'Very slim, flat-sided body', x: 540, y: 308 }
+  - { text: 'Vent far in front of the anal fin', x: 640, y: 356 }
 hazards:
   - kind: handling
     text: Even a short bill can stab, so stay to one side as you remove the hook.

@@ -14,10 +14,10 @@ bodyType: generic
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Long, separate, venomous dorsal spines', x: 470, y: 90 }
-  - { text: 'Red-brown and white zebra bars', x: 680, y: 300 }
-  - { text: 'Huge, fan-like pectoral fins', x: 470, y: 430 }
-  - { text: 'Fleshy tentacle above the eye', x: 175, y: 205 }
+  - { text: 'Long, separate, venomous dorsal spines', x: 510, y: 100 }
+  - { text: 'Red-brown and white zebra bars', x: 606, y: 280 }
+  - { text: 'Huge, fan-like pectoral fins', x: 590, y: 470 }
+  - { text: 'Fleshy tentacle above the eye', x: 229, y: 206 }
 hazards:
   - kind: handling
     text:

@@ -14,9 +14,9 @@ bodyType: generic
 lengthType: lowerJawFork
 protection: none
 markPoints:
-  - { text: 'Vent lies well ahead of the anal fin', x: 680, y: 350 }
-  - { text: 'Blunt, often squared-off dorsal fin without spots', x: 410, y: 155 }
-  - { text: 'Coarse, rounded scales on the mid-side', x: 600, y: 300 }
+  - { text: 'Vent lies well ahead of the anal fin', x: 668, y: 358 }
+  - { text: 'Blunt, often squared-off dorsal fin without spots', x: 420, y: 130 }
+  - { text: 'Coarse, rounded scales on the mid-side', x: 580, y: 306 }
 hazards:
   - kind: handling
     text: Its slim bill is rough enough to take the skin off a bare hand.

@@ -16,9 +16,9 @@ bodyType: generic
 lengthType: lowerJawFork
 protection: none
 markPoints:
-  - { text: 'Huge, spotted, sail-like dorsal fin', x: 560, y: 120 }
-  - { text: 'Very long, thin pelvic fins', x: 470, y: 385 }
-  - { text: 'Bars of pale blue dots on the side', x: 660, y: 305 }
+  - { text: 'Huge, spotted, sail-like dorsal fin', x: 600, y: 150 }
+  - { text: 'Very long, thin pelvic fins', x: 540, y: 484 }
+  - { text: 'Bars of pale blue dots on the side', x: 652, y: 356 }
 hazards:
   - kind: handling
     text: Watch for a last jump at the boat, when the bill comes at chest height.

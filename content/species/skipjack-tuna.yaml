@@ -14,9 +14,9 @@ bodyType: deepTuna
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Four to six dark stripes along the belly', x: 620, y: 365 }
-  - { text: 'Plain purple-blue back', x: 600, y: 230 }
-  - { text: 'Short pectoral fin', x: 380, y: 295 }
+  - { text: 'Four to six dark stripes along the belly', x: 600, y: 362 }
+  - { text: 'Plain purple-blue back', x: 560, y: 226 }
+  - { text: 'Short pectoral fin', x: 410, y: 294 }
 hazards:
   - kind: eating
     text: Histamine forms quickly in its warm flesh, so bury it in ice.

@@ -14,9 +14,9 @@ bodyType: flounder
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Soft blotches and specks, but no ringed eyespots', x: 580, y: 300 }
-  - { text: 'Both eyes on the left side', x: 175, y: 255 }
-  - { text: 'Large mouth with sharp teeth', x: 100, y: 320 }
+  - { text: 'Soft blotches and specks, but no ringed eyespots', x: 600, y: 350 }
+  - { text: 'Both eyes on the left side', x: 194, y: 266 }
+  - { text: 'Large mouth with sharp teeth', x: 146, y: 322 }
 hazards:
   - kind: handling
     text: Its needle teeth make pliers the right tool for hook removal.

@@ -14,9 +14,9 @@ bodyType: slender
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Black patch at the front of the first dorsal fin', x: 325, y: 205 }
-  - { text: 'Round golden spots, with no stripe', x: 560, y: 305 }
-  - { text: 'Lateral line slopes gently to the tail', x: 700, y: 290 }
+  - { text: 'Black patch at the front of the first dorsal fin', x: 318, y: 192 }
+  - { text: 'Round golden spots, with no stripe', x: 498, y: 311 }
+  - { text: 'Lateral line slopes gently to the tail', x: 720, y: 299 }
 hazards:
   - kind: handling
     text: Small as they are, the teeth slice skin as easily as line.

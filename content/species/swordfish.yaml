@@ -14,10 +14,10 @@ bodyType: generic
 lengthType: lowerJawFork
 protection: none
 markPoints:
-  - { text: 'Very long, flat sword', x: 140, y: 295 }
-  - { text: 'Tall, stiff dorsal fin with a short base', x: 480, y: 140 }
-  - { text: 'No pelvic fins', x: 460, y: 365 }
-  - { text: 'Single wide keel ahead of the tail', x: 985, y: 300 }
+  - { text: 'Very long, flat sword', x: 150, y: 305 }
+  - { text: 'Tall, stiff dorsal fin with a short base', x: 534, y: 140 }
+  - { text: 'No pelvic fins', x: 448, y: 378 }
+  - { text: 'Single wide keel ahead of the tail', x: 1012, y: 307 }
 hazards:
   - kind: handling
     text: The sword has cutting edges, and the fish swings it deliberately.

@@ -14,10 +14,10 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Cobalt bars down the sides', x: 600, y: 300 }
-  - { text: 'Long, beak-like snout', x: 100, y: 298 }
-  - { text: 'Long, low first dorsal fin', x: 480, y: 230 }
-  - { text: 'Stiff, nearly upright tail', x: 1100, y: 300 }
+  - { text: 'Cobalt bars down the sides', x: 606, y: 306 }
+  - { text: 'Long, beak-like snout', x: 84, y: 307 }
+  - { text: 'Long, low first dorsal fin', x: 480, y: 216 }
+  - { text: 'Stiff, nearly upright tail', x: 1108, y: 250 }
 hazards:
   - kind: handling
     text: The scissor jaws cause serious wounds with the lightest brush, so stand well clear.

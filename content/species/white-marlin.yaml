@@ -14,9 +14,9 @@ bodyType: generic
 lengthType: lowerJawFork
 protection: none
 markPoints:
-  - { text: 'Rounded tip on a tall dorsal fin', x: 410, y: 150 }
-  - { text: 'Dark spots on the dorsal fin', x: 520, y: 220 }
-  - { text: 'Rounded pectoral and anal fins', x: 770, y: 390 }
+  - { text: 'Rounded tip on a tall dorsal fin', x: 420, y: 116 }
+  - { text: 'Dark spots on the dorsal fin', x: 440, y: 196 }
+  - { text: 'Rounded anal fin, with the vent just ahead of it', x: 770, y: 418 }
 hazards:
   - kind: handling
     text: Control the bill with a gloved hand and point it away from you.

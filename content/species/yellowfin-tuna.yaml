@@ -14,10 +14,10 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Long, yellow, sickle-shaped second dorsal and anal fins', x: 720, y: 100 }
-  - { text: 'Bright yellow finlets', x: 870, y: 258 }
-  - { text: 'Golden stripe along the side', x: 520, y: 280 }
-  - { text: 'Pectoral fin reaches the second dorsal fin', x: 560, y: 305 }
+  - { text: 'Long, yellow, sickle-shaped second dorsal and anal fins', x: 700, y: 100 }
+  - { text: 'Bright yellow finlets', x: 852, y: 260 }
+  - { text: 'Golden stripe along the side', x: 470, y: 264 }
+  - { text: 'Pectoral fin reaches the second dorsal fin', x: 572, y: 310 }
 hazards:
   - kind: eating
     text: Bleed and ice it promptly, since warm tuna causes scombroid poisoning.

@@ -24,18 +24,19 @@ export default {
     front: '1098,200',
     rear: '1098,412',
     rays: 26,
-    colors: '#34589a #24407e #182a58'
+    colors: '#34589a #28447f #223868'
   },
   fins: [
     {
-      kind: 'sickle',
       base: '326,0% 860,0%',
       edge: '424,106 430,160 470,192 640,214 866,262',
       front: '362,154',
       rays: 38,
-      colors: '#1c4494 #10245c'
+      rounding: 3,
+      rayStrength: 0.7,
+      colors: '#2450a4 #1e3a7c'
     },
-    { kind: 'sickle', base: '890,0% 930,0%', edge: '912,252 926,266 948,274', rays: 7, colors: '#1c4494 #10245c' },
+    { kind: 'sickle', base: '890,0% 930,0%', edge: '912,252 926,266 948,274', rays: 7, colors: '#2450a4 #1e3a7c' },
     { kind: 'sickle', base: '676,100% 756,100%', edge: '764,444 750,402 766,366', colors: '#8fa6c4 #1a2f62' },
     { kind: 'sickle', base: '880,100% 920,100%', edge: '902,360 916,348 938,338', rays: 7, colors: '#8fa6c4 #1a2f62' },
     {

@@ -36,14 +36,14 @@ export default {
   fins: [
     {
       base: '170,0% 886,0%',
-      edge: '160,218 280,136 420,82 570,62 720,96 840,176 906,250',
+      edge: '162,226 280,144 420,90 580,64 720,88 840,170 906,250',
       rays: 70,
       colors: '#65543a #8a7750',
       marks: [{ kind: 'mottling', size: 16, color: '#2c2214', opacity: 0.4, blur: 1.5 }]
     },
     {
       base: '350,100% 886,100%',
-      edge: '356,486 460,526 590,538 730,502 842,428 906,354',
+      edge: '356,484 460,520 590,538 730,510 842,428 906,354',
       rays: 54,
       colors: '#65543a #8a7750',
       marks: [{ kind: 'mottling', size: 16, color: '#2c2214', opacity: 0.4, blur: 1.5 }]
@@ -60,7 +60,8 @@ export default {
   lateralLine: { points: '300,262 350,248 400,236 450,262 500,296 600,302 960,302', isSolid: true, opacity: 0.45 },
   marks: [
     { kind: 'mottling', size: 46, coverage: 0.4, color: '#33281a', opacity: 0.38, blur: 4 },
-    { kind: 'spots', count: 46, radius: [5, 12], gap: 22, color: '#281f12', opacity: 0.5, blur: 2.5, roughness: 3 },
+    { kind: 'spots', count: 46, radius: [6, 15], gap: 22, color: '#281f12', opacity: 0.55, blur: 2.5, roughness: 3 },
+    { kind: 'spot', points: '600,350', radius: 15, color: '#281f12', opacity: 0.55, blur: 3, roughness: 3 },
     { kind: 'spots', count: 170, radius: [1.5, 4], gap: 10, color: '#d8c8a0', opacity: 0.45, blur: 1, roughness: 1 }
   ]
 } satisfies FishDrawing

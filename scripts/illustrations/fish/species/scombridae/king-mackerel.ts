@@ -53,8 +53,8 @@ export default {
   lateralLine: {
     points: '236,26% 400,27% 540,31% 590,42% 630,64% 680,68% 730,60% 780,66% 840,56% 900,58% 1000,50%',
     isSolid: true,
-    width: 2.2,
-    opacity: 0.7
+    width: 2.8,
+    opacity: 0.75
   },
   marks: [{ kind: 'ridge', points: '972,304 1010,304 1056,304', width: 8, color: '#3d5561', layer: 'front' }]
 } satisfies FishDrawing
