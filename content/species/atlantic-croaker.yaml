@@ -14,9 +14,9 @@ bodyType: generic
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Wavy, slanting brown lines on the upper side', x: 540, y: 245 }
-  - { text: 'Row of tiny barbels under the chin', x: 110, y: 350 }
-  - { text: 'Tail slightly pointed in the middle', x: 1135, y: 300 }
+  - { text: 'Wavy, slanting brown lines on the upper side', x: 560, y: 272 }
+  - { text: 'Row of tiny barbels under the chin', x: 104, y: 386 }
+  - { text: 'Tail slightly pointed in the middle', x: 1132, y: 326 }
 hazards:
   - kind: handling
     text: The saw-edged cheek can nick your fingers as it wriggles.

@@ -15,9 +15,9 @@ bodyType: generic
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Many short barbels under the chin', x: 115, y: 375 }
-  - { text: 'High, arched back', x: 380, y: 165 }
-  - { text: 'Four or five dark bars, fading on big fish', x: 580, y: 290 }
+  - { text: 'Many short barbels under the chin', x: 128, y: 430 }
+  - { text: 'High, arched back', x: 290, y: 154 }
+  - { text: 'Four or five dark bars, fading on big fish', x: 600, y: 296 }
 hazards:
   - kind: eating
     text: Older drum often have spaghetti worms, which look bad but do not infect people.

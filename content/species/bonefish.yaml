@@ -14,6 +14,6 @@ bodyType: generic
 lengthType: fork
 protection: someWaters
 markPoints:
-  - { text: 'Cone-shaped snout overhangs a small mouth', x: 80, y: 320 }
-  - { text: 'Faint dark lines along a silver back', x: 560, y: 255 }
-  - { text: 'Big, deeply forked tail', x: 1080, y: 230 }
+  - { text: 'Cone-shaped snout overhangs a small mouth', x: 82, y: 332 }
+  - { text: 'Faint dark lines along a silver back', x: 560, y: 252 }
+  - { text: 'Big, deeply forked tail', x: 1050, y: 310 }

@@ -15,9 +15,9 @@ bodyType: generic
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Bold black lateral line running into the tail', x: 640, y: 285 }
-  - { text: 'Sloping forehead and jutting lower jaw', x: 80, y: 310 }
-  - { text: 'Yellowish pelvic fins and tail', x: 410, y: 420 }
+  - { text: 'Bold black lateral line running into the tail', x: 660, y: 289 }
+  - { text: 'Sloping forehead and jutting lower jaw', x: 72, y: 318 }
+  - { text: 'Yellowish pelvic fins and tail', x: 462, y: 454 }
 hazards:
   - kind: handling
     text: The gill cover has a razor edge, so hold it by the lower jaw and belly.

@@ -14,10 +14,10 @@ bodyType: generic
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Long streamer on the dorsal fin', x: 470, y: 80 }
-  - { text: 'Ribbon-like barbels trailing from the mouth', x: 250, y: 380 }
-  - { text: 'Only two barbels on the chin', x: 105, y: 345 }
-  - { text: 'Steel-blue back and silvery sides', x: 620, y: 260 }
+  - { text: 'Long streamer on the dorsal fin', x: 450, y: 58 }
+  - { text: 'Ribbon-like barbels trailing from the mouth', x: 236, y: 469 }
+  - { text: 'Only two barbels on the chin', x: 102, y: 412 }
+  - { text: 'Steel-blue back and silvery sides', x: 620, y: 316 }
 hazards:
   - kind: handling
     text:

@@ -14,6 +14,6 @@ bodyType: generic
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Black tip on the upper lobe of the tail', x: 1115, y: 235 }
-  - { text: 'Plain silver sides without bars', x: 560, y: 290 }
-  - { text: 'Single stubby chin barbel', x: 100, y: 345 }
+  - { text: 'Black tip on the upper lobe of the tail', x: 1112, y: 240 }
+  - { text: 'Plain silver sides without bars', x: 580, y: 312 }
+  - { text: 'Single stubby chin barbel', x: 95, y: 374 }

@@ -14,7 +14,7 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Black shoulder spot, with smaller spots behind it', x: 345, y: 260 }
-  - { text: 'Big head with a toothless mouth', x: 130, y: 300 }
-  - { text: 'Yellowish, deeply forked tail', x: 1070, y: 240 }
-  - { text: 'Saw-edged keel on the belly', x: 520, y: 440 }
+  - { text: 'Black shoulder spot, with smaller spots behind it', x: 372, y: 238 }
+  - { text: 'Big head with a toothless mouth', x: 112, y: 316 }
+  - { text: 'Yellowish, deeply forked tail', x: 1076, y: 212 }
+  - { text: 'Saw-edged keel on the belly', x: 430, y: 476 }

@@ -14,9 +14,9 @@ bodyType: generic
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Six short barbels, four of them on the chin', x: 115, y: 345 }
-  - { text: 'Stiff dorsal spine with no streamer', x: 385, y: 140 }
-  - { text: 'Small fleshy fin ahead of a forked tail', x: 840, y: 250 }
+  - { text: 'Six short barbels, four of them on the chin', x: 116, y: 392 }
+  - { text: 'Stiff dorsal spine with no streamer', x: 380, y: 130 }
+  - { text: 'Small fleshy fin ahead of a forked tail', x: 802, y: 260 }
 hazards:
   - kind: handling
     text:

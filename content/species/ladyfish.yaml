@@ -14,7 +14,7 @@ bodyType: slender
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Slender silver body with very fine scales', x: 560, y: 300 }
-  - { text: 'Large mouth at the tip of a pointed head', x: 85, y: 305 }
-  - { text: 'Deeply forked tail', x: 1080, y: 240 }
-  - { text: 'One dorsal fin, with no trailing ray', x: 590, y: 205 }
+  - { text: 'Slender silver body with very fine scales', x: 460, y: 308 }
+  - { text: 'Large mouth at the tip of a pointed head', x: 96, y: 316 }
+  - { text: 'Deeply forked tail', x: 1040, y: 306 }
+  - { text: 'One dorsal fin, with no trailing ray', x: 606, y: 200 }

@@ -15,6 +15,6 @@ bodyType: generic
 lengthType: total
 protection: someWaters
 markPoints:
-  - { text: 'Black spot, sometimes several, at the tail base', x: 955, y: 290 }
-  - { text: 'Copper-bronze back and white belly', x: 520, y: 240 }
-  - { text: 'Underslung mouth with no chin barbels', x: 90, y: 335 }
+  - { text: 'Black spot, sometimes several, at the tail base', x: 952, y: 291 }
+  - { text: 'Copper-bronze back and white belly', x: 520, y: 244 }
+  - { text: 'Underslung mouth with no chin barbels', x: 90, y: 334 }

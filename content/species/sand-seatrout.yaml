@@ -14,6 +14,6 @@ bodyType: generic
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'No spots, with a yellowish cast on the back', x: 580, y: 245 }
-  - { text: 'Fangs at the tip of the upper jaw', x: 75, y: 300 }
-  - { text: 'Pale yellow anal fin with 10 to 12 soft rays', x: 790, y: 385 }
+  - { text: 'No spots, with a yellowish cast on the back', x: 580, y: 246 }
+  - { text: 'Fangs at the tip of the upper jaw', x: 78, y: 308 }
+  - { text: 'Pale yellow anal fin with 10 to 12 soft rays', x: 812, y: 404 }

@@ -14,6 +14,6 @@ bodyType: generic
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Yellow lower fins and tail', x: 780, y: 410 }
-  - { text: 'Mouth at the tip of the snout, with no fangs', x: 75, y: 305 }
-  - { text: 'Short, plain silver body', x: 540, y: 290 }
+  - { text: 'Yellow lower fins and tail', x: 776, y: 460 }
+  - { text: 'Mouth at the tip of the snout, with no fangs', x: 80, y: 332 }
+  - { text: 'Short, plain silver body', x: 580, y: 310 }

@@ -14,6 +14,6 @@ bodyType: generic
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Bright silver, with at most faint rows of dots', x: 580, y: 255 }
-  - { text: 'Large eye and short snout', x: 140, y: 280 }
-  - { text: 'Short anal fin, usually with 8 or 9 soft rays', x: 795, y: 385 }
+  - { text: 'Bright silver, with at most faint rows of dots', x: 580, y: 244 }
+  - { text: 'Large eye and short snout', x: 142, y: 280 }
+  - { text: 'Short anal fin, usually with 8 or 9 soft rays', x: 820, y: 398 }

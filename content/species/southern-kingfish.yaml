@@ -14,6 +14,6 @@ bodyType: generic
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Seven or eight dusky, slanting blotches', x: 560, y: 260 }
-  - { text: 'One short barbel on the chin', x: 100, y: 345 }
-  - { text: 'Gray-brown tail with no black tip', x: 1100, y: 260 }
+  - { text: 'Seven or eight dusky, slanting blotches', x: 566, y: 286 }
+  - { text: 'One short barbel on the chin', x: 93, y: 380 }
+  - { text: 'Gray-brown tail with no black tip', x: 1094, y: 252 }

@@ -14,6 +14,6 @@ bodyType: generic
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Dark spot just behind the top of the gill cover', x: 320, y: 265 }
-  - { text: 'Twelve to fifteen slanting gold bars', x: 560, y: 235 }
-  - { text: 'Slightly forked tail', x: 1105, y: 300 }
+  - { text: 'Dark spot just behind the top of the gill cover', x: 326, y: 256 }
+  - { text: 'Twelve to fifteen slanting gold bars', x: 574, y: 240 }
+  - { text: 'Slightly forked tail', x: 1102, y: 318 }

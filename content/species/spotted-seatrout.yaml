@@ -14,9 +14,9 @@ bodyType: generic
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Round black spots on the back, dorsal fin and tail', x: 680, y: 250 }
-  - { text: 'One or two fangs in the upper jaw', x: 75, y: 300 }
-  - { text: 'Long, silvery body with a jutting lower jaw', x: 70, y: 320 }
+  - { text: 'Round black spots on the back, dorsal fin and tail', x: 680, y: 268 }
+  - { text: 'One or two fangs in the upper jaw', x: 76, y: 306 }
+  - { text: 'Long, slender, silvery body', x: 560, y: 346 }
 hazards:
   - kind: handling
     text: Those front fangs puncture a thumb, so never lip it like a bass.

@@ -16,9 +16,9 @@ bodyType: generic
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Seven or eight unbroken black stripes', x: 580, y: 280 }
-  - { text: 'Two separate dorsal fins', x: 590, y: 185 }
-  - { text: 'Large mouth with a jutting lower jaw', x: 80, y: 315 }
+  - { text: 'Seven or eight unbroken black stripes', x: 580, y: 292 }
+  - { text: 'Two separate dorsal fins', x: 600, y: 180 }
+  - { text: 'Large mouth with a jutting lower jaw', x: 80, y: 316 }
 hazards:
   - kind: handling
     text: A sharp point on the gill cover catches the unwary wrist.

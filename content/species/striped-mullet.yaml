@@ -14,7 +14,7 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Dark stripes along the scale rows', x: 560, y: 280 }
-  - { text: 'Two small, widely spaced dorsal fins', x: 540, y: 185 }
-  - { text: 'Blunt head with a small mouth', x: 75, y: 300 }
-  - { text: 'Bluish spot at the pectoral fin base', x: 290, y: 290 }
+  - { text: 'Dark stripes along the scale rows', x: 600, y: 284 }
+  - { text: 'Two small, widely spaced dorsal fins', x: 548, y: 164 }
+  - { text: 'Blunt head with a small mouth', x: 76, y: 308 }
+  - { text: 'Bluish spot at the pectoral fin base', x: 284, y: 290 }

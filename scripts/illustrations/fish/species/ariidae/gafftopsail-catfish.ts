@@ -11,7 +11,7 @@ export default {
     grain: 0.6
   },
   head: {
-    eyes: [{ center: '132,338', radius: 12, iris: '#d4cba0' }],
+    eyes: [{ center: '140,342', radius: 14, iris: '#d4cba0' }],
     mouth: { line: '62,352 94,359 128,370', lowerLine: '68,364 96,367 128,370', lips: 6 },
     gillCover: '228,298 260,326 268,362 244,398 194,416',
     nostrils: '82,338 94,334'
@@ -22,7 +22,7 @@ export default {
     rear: '1036,452',
     rays: 22,
     rounding: 6,
-    colors: '#7f98a8 #5c7688 #364c5e'
+    colors: '#8ba2b0 #688294 #4a6478'
   },
   fins: [
     {
@@ -34,7 +34,7 @@ export default {
       colors: '#587890 #8ba0ae',
       leadingEdge: { color: '#2c4458', width: 5 }
     },
-    { kind: 'fleshy', base: '748,0% 800,0%', edge: '792,272 816,278 814,302', rounding: 10, colors: '#3c5a72 #5c7a90' },
+    { kind: 'fleshy', base: '748,0% 800,0%', edge: '790,282 816,286 816,308', rounding: 10, colors: '#3c5a72 #5c7a90' },
     {
       kind: 'sickle',
       base: '690,100% 826,100%',
@@ -58,17 +58,17 @@ export default {
   marks: [
     {
       kind: 'stroke',
-      points: '352,152 384,102 450,56 548,34',
-      width: [7, 6, 1],
-      color: '#5c7a90',
+      points: '308,256 336,176 380,106 450,58 548,34',
+      width: [8, 8, 8, 5, 1],
+      color: '#4a6880',
       ring: { color: '#182836', width: 0.6, opacity: 0.6 },
       layer: 'behind'
     },
     {
       kind: 'stroke',
-      points: '380,432 450,474 530,520 620,540',
-      width: [5, 4, 1],
-      color: '#9db0bc',
+      points: '266,385 340,409 410,447 510,508 620,540',
+      width: [4, 6, 6, 4, 1],
+      color: '#68849a',
       ring: { color: '#182836', width: 0.6, opacity: 0.6 },
       layer: 'front'
     },
@@ -82,7 +82,7 @@ export default {
     },
     {
       kind: 'stroke',
-      points: '98,384 104,414 126,446',
+      points: ['90,380 88,408 98,438', '104,386 112,416 134,444'],
       width: [4, 1],
       color: '#f2f0e8',
       ring: { color: '#182836', width: 0.7, opacity: 0.7 },
