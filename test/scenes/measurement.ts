@@ -12,7 +12,7 @@ export const scenes: Scene[] = [
   { name: 'measurement', path: '/measurement' },
   { name: 'measurement-for-fishy-scale', path: '/measurement?sections=length,girth&lengthType=fork' },
   createGuideScene('lower-jaw', 'Lower jaw'),
-  createGuideScene('curved-fork', 'Curved fork'),
+  createGuideScene('curved-fork', 'Curved'),
   createGuideScene('girth', 'Girth'),
   createGuideScene('crab', 'Crab')
 ]
