@@ -1,7 +1,9 @@
 import path from 'node:path'
 
 import type { Position } from 'geojson'
+import { mesh } from 'topojson-client'
 import { presimplify } from 'topojson-simplify'
+import type { GeometryCollection } from 'topojson-specification'
 import { z } from 'zod'
 
 import type { ChartData, ChartTile, Town } from '@/domain/places/chart/chartData'
@@ -16,6 +18,7 @@ import {
 import type { Bounds } from '@/domain/places/geodesy'
 
 import { readTable } from '../../content/readTable'
+import { readTopology } from '../atlas'
 import { readGshhg } from './readGshhg'
 import { tracePath } from './tracePath'
 
@@ -28,8 +31,8 @@ const NEIGHBORING: Tolerance = { vertexArea: 1200, ringArea: 8000 }
 const BANDS: Tolerance = { vertexArea: 2500, ringArea: 300 }
 const DISTANT: Tolerance = { vertexArea: 25_000, ringArea: 200_000 }
 
-// The source's rivers are an order of magnitude less precise than the shoreline.
-const MIN_RIVER_VERTEX_AREA = 30
+// Rivers and borders are an order of magnitude less precise than the shoreline.
+const MIN_LINE_VERTEX_AREA = 30
 
 // The five states' Gulf coast, where nearly all of the byte budget goes.
 const COAST_BOUNDS: Bounds[] = [
@@ -79,10 +82,10 @@ function simplifyRings(rings: Position[][], coastTolerance: Tolerance): Position
     .filter(ring => ring.length > 3)
 }
 
-function simplifyRivers(rivers: Position[][], coastTolerance: Tolerance): Position[][] {
-  return rivers.map(river =>
-    river.filter(
-      point => (point[2] ?? 0) >= Math.max(MIN_RIVER_VERTEX_AREA, getTolerance(point, coastTolerance).vertexArea)
+function simplifyLines(lines: Position[][], coastTolerance: Tolerance): Position[][] {
+  return lines.map(line =>
+    line.filter(
+      point => (point[2] ?? 0) >= Math.max(MIN_LINE_VERTEX_AREA, getTolerance(point, coastTolerance).vertexArea)
     )
   )
 }
@@ -106,6 +109,18 @@ function listTileRectangles(area: Rectangle): Rectangle[] {
   return rectangles
 }
 
+function traceStateBorders(): string {
+  const topology = readTopology('us-atlas/states-10m.json')
+  const borders = mesh(topology, topology.objects.states as GeometryCollection, (a, b) => a !== b).coordinates.map(
+    line => line.map(([lng = 0, lat = 0]) => projectCoordinates({ lat, lng })).map(({ x, y }) => [x, y])
+  )
+
+  return tracePath(
+    { type: 'MultiLineString', coordinates: simplifyLines(weighPoints(borders), OVERVIEW) },
+    projectBounds(CHART_BOUNDS)
+  )
+}
+
 function readTowns(): Town[] {
   return readTable(path.join(__dirname, 'towns.csv'), townRowSchema).map(town => {
     const { x, y } = projectCoordinates(town)
@@ -126,11 +141,12 @@ export function buildChart(gshhgDirectory: string): ChartData {
       .filter(points => points.some(isOnCoast))
   )
   const detailRings = simplifyRings(rings, DETAIL)
-  const detailRivers = simplifyRivers(rivers, DETAIL)
+  const detailRivers = simplifyLines(rivers, DETAIL)
 
   return {
     bandsPath: tracePath({ type: 'Polygon', coordinates: simplifyRings(rings, BANDS) }, projectBounds(CHART_BOUNDS)),
-    overview: cutTile(projectBounds(CHART_BOUNDS), simplifyRings(rings, OVERVIEW), simplifyRivers(rivers, OVERVIEW)),
+    stateBordersPath: traceStateBorders(),
+    overview: cutTile(projectBounds(CHART_BOUNDS), simplifyRings(rings, OVERVIEW), simplifyLines(rivers, OVERVIEW)),
     tiles: listTileRectangles(TILED_AREA)
       .map(rectangle => cutTile(rectangle, detailRings, detailRivers))
       .filter(tile => tile.landPath !== ''),

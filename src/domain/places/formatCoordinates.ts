@@ -17,11 +17,11 @@ export function formatDecimalDegrees({ lat, lng }: Coordinates): string {
 }
 
 function formatAxisMinutes(degrees: number, hemispheres: 'NS' | 'EW'): string {
-  // Rounding before the split carries 59.9996′ into the degrees.
+  // Rounding before the split carries 59.9996' into the degrees.
   const thousandths = Math.round(Math.abs(degrees) * THOUSANDTHS_PER_DEGREE)
   const minutes = ((thousandths % THOUSANDTHS_PER_DEGREE) / 1000).toFixed(3).padStart(6, '0')
 
-  return `${Math.floor(thousandths / THOUSANDTHS_PER_DEGREE)}° ${minutes}′ ${hemispheres.charAt(degrees < 0 ? 1 : 0)}`
+  return `${Math.floor(thousandths / THOUSANDTHS_PER_DEGREE)}° ${minutes}' ${hemispheres.charAt(degrees < 0 ? 1 : 0)}`
 }
 
 export function formatDegreesMinutes({ lat, lng }: Coordinates): string {

@@ -9,8 +9,8 @@ export const RADIANS_PER_DEGREE = Math.PI / 180
 /** Along a meridian. */
 export const MILES_PER_DEGREE = EARTH_RADIUS_MI * RADIANS_PER_DEGREE
 
-/** The coast from Brownsville to Key Largo. */
-export const GULF_COAST_BOUNDS: Bounds = { west: -98, south: 24.4, east: -80, north: 31.2 }
+/** The coast from Brownsville to Key Largo, with room for markers at both ends. */
+export const GULF_COAST_BOUNDS: Bounds = { west: -99, south: 24, east: -79, north: 32 }
 
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const
 

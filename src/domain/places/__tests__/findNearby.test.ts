@@ -74,6 +74,6 @@ describe('formatting', () => {
   })
 
   it('carries rounded minutes into the degrees', () => {
-    expect(formatDegreesMinutes({ lat: 29.999999, lng: -87.05 })).toBe('30° 00.000′ N, 87° 03.000′ W')
+    expect(formatDegreesMinutes({ lat: 29.999999, lng: -87.05 })).toBe("30° 00.000' N, 87° 03.000' W")
   })
 })

@@ -8,6 +8,7 @@ export type Town = Point & { name: string }
 export type ChartData = {
   /** A coarse shoreline, cheap enough to stroke at the width of the offshore bands. */
   bandsPath: string
+  stateBordersPath: string
   /** The whole chart as one tile, simplified for wide views. */
   overview: ChartTile
   tiles: ChartTile[]

@@ -1,50 +1,53 @@
 import type { Town } from './chartData'
-import { containsPoint, type Point, type Rectangle } from './projection'
-import { doRectanglesOverlap } from './viewport'
+import { containsPoint, containsRectangle, doRectanglesOverlap, type Rectangle } from './projection'
 
-/** `x` and `y` are the town's position, and `box` is where its name goes, in screen points. */
+/** `box` is where the town's name goes. */
 export type TownLabel = Town & { box: Rectangle }
 
 export const TOWN_FONT_SIZE = 13
 
 // Barlow Medium averages about half an em a character.
-const CHARACTER_WIDTH = TOWN_FONT_SIZE * 0.52
+const CHARACTER_WIDTH = TOWN_FONT_SIZE * 0.5
 const LABEL_HEIGHT = 16
 
-// The second offset clears a marker that stands on the town.
-const LABEL_OFFSETS = [6, 24]
+const LABEL_OFFSET = 5
 
-const TOWN_SPACING = 64
+const TOWN_SPACING = 56
 
-function listCandidateBoxes({ x, y, name }: Town): Rectangle[] {
-  const width = name.length * CHARACTER_WIDTH
-  const height = LABEL_HEIGHT
+/** The boxes to the right of, left of, above and below `anchor`. */
+function listCandidateBoxes(name: string, anchor: Rectangle): Rectangle[] {
+  const size = { width: name.length * CHARACTER_WIDTH, height: LABEL_HEIGHT }
+  const centeredX = anchor.x + (anchor.width - size.width) / 2
+  const centeredY = anchor.y + (anchor.height - size.height) / 2
 
-  return LABEL_OFFSETS.flatMap(offset => [
-    { x: x + offset, y: y - height / 2, width, height },
-    { x: x - offset - width, y: y - height / 2, width, height },
-    { x: x - width / 2, y: y - offset - height, width, height },
-    { x: x - width / 2, y: y + offset, width, height }
-  ])
+  return [
+    { ...size, x: anchor.x + anchor.width + LABEL_OFFSET, y: centeredY },
+    { ...size, x: anchor.x - size.width - LABEL_OFFSET, y: centeredY },
+    { ...size, x: centeredX, y: anchor.y - size.height - LABEL_OFFSET },
+    { ...size, x: centeredX, y: anchor.y + anchor.height + LABEL_OFFSET }
+  ]
 }
 
-/** Labels the towns in `area`, in their order of priority, wherever a name fits beside `obstacles` (in screen points). */
-export function layOutTownLabels(towns: Town[], area: Rectangle, scale: number, obstacles: Rectangle[]): TownLabel[] {
+/**
+ * Labels `towns`, in their order of priority, wherever a name fits inside `frame` and clear of `markers`. A town under
+ * a marker is named beside that marker. Everything is in screen points.
+ */
+export function layOutTownLabels(towns: Town[], frame: Rectangle, markers: Rectangle[]): TownLabel[] {
   const labels: TownLabel[] = []
-  const occupiedBoxes = [...obstacles]
+  const occupiedBoxes = [...markers]
 
   for (const town of towns) {
-    if (!containsPoint(area, town)) continue
+    if (!containsPoint(frame, town)) continue
+    if (labels.some(({ x, y }) => Math.hypot(x - town.x, y - town.y) < TOWN_SPACING)) continue
 
-    const point: Point = { x: (town.x - area.x) * scale, y: (town.y - area.y) * scale }
-    if (labels.some(({ x, y }) => Math.hypot(x - point.x, y - point.y) < TOWN_SPACING)) continue
-
-    const box = listCandidateBoxes({ ...town, ...point }).find(
-      candidate => !occupiedBoxes.some(occupied => doRectanglesOverlap(candidate, occupied))
+    const anchor = markers.find(marker => containsPoint(marker, town)) ?? { ...town, width: 0, height: 0 }
+    const box = listCandidateBoxes(town.name, anchor).find(
+      candidate =>
+        containsRectangle(frame, candidate) && !occupiedBoxes.some(other => doRectanglesOverlap(candidate, other))
     )
     if (!box) continue
 
-    labels.push({ name: town.name, ...point, box })
+    labels.push({ ...town, box })
     occupiedBoxes.push(box)
   }
 

@@ -53,6 +53,14 @@ export function containsPoint({ x, y, width, height }: Rectangle, point: Point):
   return point.x >= x && point.x <= x + width && point.y >= y && point.y <= y + height
 }
 
+export function containsRectangle(outer: Rectangle, inner: Rectangle): boolean {
+  return containsPoint(outer, inner) && containsPoint(outer, { x: inner.x + inner.width, y: inner.y + inner.height })
+}
+
+export function doRectanglesOverlap(a: Rectangle, b: Rectangle): boolean {
+  return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height
+}
+
 export function isNearGulf({ lat, lng }: Coordinates): boolean {
   return lng > CHART_BOUNDS.west && lng < CHART_BOUNDS.east && lat > CHART_BOUNDS.south && lat < CHART_BOUNDS.north
 }

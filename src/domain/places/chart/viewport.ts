@@ -38,10 +38,6 @@ export function encloseWithRectangle(points: Point[]): Rectangle {
   return { x: left, y: top, width: right - left, height: bottom - top }
 }
 
-export function doRectanglesOverlap(a: Rectangle, b: Rectangle): boolean {
-  return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height
-}
-
 // A selected marker this close to an edge would be cut off.
 const REVEAL_MARGIN = 48
 

@@ -7,7 +7,14 @@ import { RADIUS } from '@/constants/theme'
 import { useSettings } from '@/contexts/settings'
 import type { PinCluster } from '@/domain/places/chart/clusterPins'
 import { layOutTownLabels, TOWN_FONT_SIZE } from '@/domain/places/chart/layOutTownLabels'
-import { getUnitsPerMile, projectCoordinates, type Point, type Rectangle } from '@/domain/places/chart/projection'
+import {
+  containsPoint,
+  doRectanglesOverlap,
+  getUnitsPerMile,
+  projectCoordinates,
+  type Point,
+  type Rectangle
+} from '@/domain/places/chart/projection'
 import type { PlaceMapProps } from '@/domain/places/placeMap'
 import { formatRadius, RADIUS_OPTIONS_MI } from '@/domain/settings/settings'
 
@@ -15,12 +22,22 @@ import { useChartColors } from './chartColors'
 import { getMarkerBox } from './ChartMarkers'
 import { Coastline } from './Coastline'
 import { getChartData } from './getChartData'
-import { CHART_CENTER } from './useChartCamera'
+import { CHART_CENTER, DRAWN_MARGIN } from './useChartCamera'
 
 // In points. A smaller ring would lie under the markers.
 const MIN_RING_RADIUS = 36
 
 const RING_LABEL_SIZE = { width: 48, height: 18 }
+
+// Names stay below the chart's caption.
+const CAPTION_HEIGHT = 40
+
+/** The foot of the ring, or else its top, if no marker covers it. */
+function findRingLabelBox({ x, y }: Point, radius: number, markerBoxes: Rectangle[]): Rectangle | undefined {
+  return [y + radius, y - radius]
+    .map(labelY => ({ ...RING_LABEL_SIZE, x: x - RING_LABEL_SIZE.width / 2, y: labelY - RING_LABEL_SIZE.height / 2 }))
+    .find(box => !markerBoxes.some(markerBox => doRectanglesOverlap(box, markerBox)))
+}
 
 type ChartLayerProps = Pick<PlaceMapProps, 'userPosition' | 'radiusMi'> & {
   area: Rectangle
@@ -38,25 +55,36 @@ export function ChartLayer({ area, scale, clusters, userPosition, radiusMi }: Ch
   const size = { width: area.width * scale, height: area.height * scale }
   const convertToLayer = ({ x, y }: Point): Point => ({ x: (x - area.x) * scale, y: (y - area.y) * scale })
 
-  const rings =
-    userPosition && radiusMi
-      ? RADIUS_OPTIONS_MI.filter(ringMi => ringMi <= radiusMi)
-          .map(ringMi => {
-            const center = projectCoordinates(userPosition)
-            const radius = ringMi * getUnitsPerMile(userPosition.lat)
-            const { x, y } = convertToLayer({ x: center.x, y: center.y + radius })
-            const labelBox = { ...RING_LABEL_SIZE, x: x - RING_LABEL_SIZE.width / 2, y: y - RING_LABEL_SIZE.height / 2 }
+  const userPoint = userPosition && projectCoordinates(userPosition)
+  const markerBoxes = clusters
+    .map(cluster => getMarkerBox(convertToLayer(cluster), cluster.pins.length))
+    .concat(userPoint ? getMarkerBox(convertToLayer(userPoint), 0) : [])
 
-            return { ringMi, center, radius, labelBox }
-          })
-          .filter(({ radius }) => radius * scale >= MIN_RING_RADIUS)
-      : []
+  const rings = RADIUS_OPTIONS_MI.flatMap(ringMi => {
+    if (!userPoint || !radiusMi || ringMi > radiusMi) return []
+    const radius = ringMi * getUnitsPerMile(userPosition.lat)
+    if (radius * scale < MIN_RING_RADIUS) return []
 
-  const towns = layOutTownLabels(getChartData().towns, area, scale, [
-    ...clusters.map(cluster => getMarkerBox(convertToLayer(cluster), cluster.pins.length)),
-    ...rings.map(ring => ring.labelBox),
-    ...rings.slice(0, 1).map(ring => getMarkerBox(convertToLayer(ring.center), 0))
-  ])
+    return {
+      ringMi,
+      center: userPoint,
+      radius,
+      labelBox: findRingLabelBox(convertToLayer(userPoint), radius * scale, markerBoxes)
+    }
+  })
+
+  const towns = layOutTownLabels(
+    getChartData()
+      .towns.filter(town => containsPoint(area, town))
+      .map(town => ({ name: town.name, ...convertToLayer(town) })),
+    {
+      x: DRAWN_MARGIN,
+      y: DRAWN_MARGIN + CAPTION_HEIGHT,
+      width: size.width - 2 * DRAWN_MARGIN,
+      height: size.height - DRAWN_MARGIN - CAPTION_HEIGHT
+    },
+    markerBoxes.concat(rings.flatMap(ring => ring.labelBox ?? []))
+  )
 
   const transform = [
     { translateX: area.x + area.width / 2 - CHART_CENTER.x },
@@ -79,18 +107,21 @@ export function ChartLayer({ area, scale, clusters, userPosition, radiusMi }: Ch
           />
         ))}
       </Coastline>
-      {rings.map(({ ringMi, labelBox }) => (
-        <View
-          key={ringMi}
-          style={[styles.ringLabel, { backgroundColor: colors.ring, left: labelBox.x, top: labelBox.y }]}
-        >
-          <Text variant="secondaryStrong" maxScale={1} style={[styles.ringText, { color: colors.markerOutline }]}>
-            {formatRadius(ringMi, units)}
-          </Text>
-        </View>
-      ))}
-      {towns.map(({ name, x, y, box }) => (
-        <View key={`${name} ${x}`} style={styles.layer}>
+      {rings.map(
+        ({ ringMi, labelBox }) =>
+          labelBox && (
+            <View
+              key={ringMi}
+              style={[styles.ringLabel, { backgroundColor: colors.ring, left: labelBox.x, top: labelBox.y }]}
+            >
+              <Text variant="secondaryStrong" maxScale={1} style={[styles.ringText, { color: colors.markerOutline }]}>
+                {formatRadius(ringMi, units)}
+              </Text>
+            </View>
+          )
+      )}
+      {towns.map(({ name, x, y, box }, index) => (
+        <View key={index} style={styles.layer}>
           <View style={[styles.townDot, { backgroundColor: colors.label, left: x, top: y }]} />
           <Text
             variant="secondary"

@@ -77,6 +77,7 @@ export function ClusterMarker({ cluster, transform, onActivate }: ClusterMarkerP
     <Anchor point={cluster} transform={transform}>
       <View
         accessible
+        testID="chart-marker"
         role="button"
         aria-label={getClusterLabel(cluster)}
         accessibilityActions={[{ name: 'activate' }]}

@@ -71,6 +71,7 @@ export function Coastline({ area, scale, children }: CoastlineProps): ReactEleme
         <G stroke={colors.river} strokeWidth={1.2 / scale}>
           {drawTiles('riversPath')}
         </G>
+        <Path d={chart.stateBordersPath} stroke={colors.border} strokeWidth={1 / scale} />
         {children}
       </G>
     </Svg>

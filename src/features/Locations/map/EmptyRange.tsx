@@ -4,7 +4,8 @@ import type { ReactElement } from 'react'
 import { Button } from '@/components/Button'
 import { MessageView } from '@/components/MessageView'
 import { useSettings } from '@/contexts/settings'
-import { findSmallestRadius } from '@/domain/places/findNearby'
+import { findNearby, findSmallestRadius } from '@/domain/places/findNearby'
+import { formatDistanceAndDirection } from '@/domain/places/formatCoordinates'
 import type { Coordinates } from '@/domain/places/geodesy'
 import type { SearchRange } from '@/domain/places/searchRange'
 import { formatRadius, RADIUS_OPTIONS_MI, type RadiusMi } from '@/domain/settings/settings'
@@ -34,16 +35,18 @@ export function EmptyRange({
   const widerRadiusMi = findSmallestRadius(items, position)
   const Message = layout === 'map' ? CardMessage : MessageView
 
-  function getMessage(): string {
-    if (widerRadiusMi) return `The nearest is within ${formatRadius(widerRadiusMi, units)}.`
-
-    return radiusMi === LARGEST_RADIUS_MI
-      ? 'That is the widest search.'
-      : `There are none within ${formatRadius(LARGEST_RADIUS_MI, units)} either.`
-  }
+  const [nearestItem] = findNearby(items, position, Infinity)
+  const message = [
+    !widerRadiusMi &&
+      radiusMi !== LARGEST_RADIUS_MI &&
+      `There are none within ${formatRadius(LARGEST_RADIUS_MI, units)} either.`,
+    nearestItem && `The nearest is ${formatDistanceAndDirection(position, nearestItem, units)}.`
+  ]
+    .filter(Boolean)
+    .join(' ')
 
   return (
-    <Message icon={Radar} title={`No ${pluralNoun} within ${formatRadius(radiusMi, units)}`} message={getMessage()}>
+    <Message icon={Radar} title={`No ${pluralNoun} within ${formatRadius(radiusMi, units)}`} message={message}>
       <Button
         label={widerRadiusMi ? `Widen to ${formatRadius(widerRadiusMi, units)}` : 'Show the full list'}
         onPress={() => onChangeRange(widerRadiusMi ?? 'all')}

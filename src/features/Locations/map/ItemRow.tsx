@@ -49,7 +49,7 @@ export function ItemRow({ item, position, eyebrow, isSelected, onPress }: ItemRo
           {item.name}
         </Text>
         {eyebrow === undefined && (
-          <Text variant="secondary" color="textSecondary" numberOfLines={isLargeText ? 2 : 1}>
+          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
             {details}
           </Text>
         )}

@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router'
 import Layers from 'lucide-react-native/icons/layers'
 import List from 'lucide-react-native/icons/list'
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
@@ -119,6 +120,8 @@ export function PlaceBrowser({
 
   return (
     <Screen>
+      {/* From iOS 26 a swipe anywhere goes back, which would take every rightward drag from the map. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <StackHeader
         title={title}
         subtitle={describeItems()}
@@ -132,7 +135,7 @@ export function PlaceBrowser({
         }
       />
       {position && <ChipGroup label="Search radius" options={rangeOptions} value={range} onChange={changeRange} />}
-      <View style={styles.notices}>
+      <View style={[styles.notices, !position && styles.noticesUnderHeader]}>
         <LocationNotice status={locationState.status} />
         {notice}
       </View>
@@ -198,6 +201,7 @@ export function PlaceBrowser({
 
 const styles = StyleSheet.create({
   notices: { gap: SPACING.xs, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.lg },
+  noticesUnderHeader: { paddingTop: SPACING.xs },
   body: { flex: 1 },
   overlay: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   mapButtons: { alignSelf: 'flex-end', flexDirection: 'row', gap: SPACING.sm, margin: SPACING.md },

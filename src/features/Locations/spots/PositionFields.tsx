@@ -25,8 +25,8 @@ type SpotFormApi = UseFormReturn<SpotFormValues, unknown, SpotFields>
 export const AXIS_NAMES = ['lat', 'lng'] as const
 
 const FIELDS = {
-  lat: { label: 'Latitude', placeholder: '29 30.000' },
-  lng: { label: 'Longitude', placeholder: '-87 12.500' }
+  lat: { label: 'Latitude', placeholder: 'Like 29 30.000' },
+  lng: { label: 'Longitude', placeholder: 'Like -87 12.500' }
 }
 
 // Every Gulf longitude is negative. iOS's number pads have no minus key, and only Android's `numeric` has one.
