@@ -1,5 +1,6 @@
-import { render, screen } from '@testing-library/react-native'
+import { fireEvent, render, screen } from '@testing-library/react-native'
 import { createRef } from 'react'
+import { Platform } from 'react-native'
 import Pdf from 'react-native-pdf'
 
 import { NativePdfView } from '../NativePdfView'
@@ -65,4 +66,17 @@ it('keeps its native style when the color scheme changes', () => {
   screen.rerender(<NativePdfView {...props} backgroundColor="#000000" />)
 
   expect(getNativeProps().style).toEqual(style)
+})
+
+it('returns to the reader’s page after a resize on iOS, and not before the document loads', () => {
+  renderView()
+  const setPage = jest
+    .spyOn(Pdf.prototype, 'setPage')
+    .mockReset()
+    .mockImplementation(() => {})
+  fireEvent(screen.getByTestId('pdf-frame'), 'layout')
+  sendNativeMessage('pageChanged|5|12')
+  fireEvent(screen.getByTestId('pdf-frame'), 'layout')
+
+  expect(setPage.mock.calls).toEqual(Platform.OS === 'ios' ? [[5]] : [])
 })
