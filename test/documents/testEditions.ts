@@ -4,7 +4,7 @@ import { posix } from 'node:path'
 import { JURISDICTION_IDS, type JurisdictionId } from '@/domain/documents/jurisdictions'
 import type { ContentManifest, PublishedDocument } from '@/domain/documents/manifest'
 
-export const EDITION_SIZE_BYTES = 10_000
+const EDITION_SIZE_BYTES = 10_000
 
 export function computeSha256(bytes: Uint8Array): string {
   return createHash('sha256').update(bytes).digest('hex')

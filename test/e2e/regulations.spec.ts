@@ -7,6 +7,7 @@ import {
   getJurisdictionCard,
   openFloridaRegulations,
   publishUpdate,
+  readManifest,
   toggleJurisdiction
 } from '../documents/regulationsPage'
 import { expect, openApp, pinchOpen, setControls, test } from './fixtures'
@@ -169,4 +170,17 @@ test('a missing file is reported in the viewer, and Re-download restores it', as
 
   await page.getByRole('button', { name: 'Re-download', exact: true }).click()
   await expect(page.getByTestId('pdf-page-1')).toContainText('Florida')
+})
+
+test('in airplane mode, "mangrove" leads to the gray snapper’s Florida page in two taps', async ({ page }) => {
+  await installFlorida(page)
+  await openApp(page, '/fish', { airplane: 'on' })
+  await page.getByRole('searchbox', { name: 'Search fish' }).fill('mangrove')
+
+  await page.getByRole('button', { name: /^Gray Snapper/ }).click()
+  await page.getByRole('button', { name: 'Florida limits' }).click()
+
+  const pageNumber = readManifest().documents.find(({ id }) => id === 'fl-regulations').speciesPages['gray-snapper']
+  await expect(page.getByTestId(`pdf-page-${pageNumber}`)).toBeInViewport({ ratio: 0.5 })
+  await expect(page.getByTestId(`pdf-page-${pageNumber}`)).toContainText(/Gray snapper/i)
 })
