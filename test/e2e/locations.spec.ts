@@ -78,7 +78,7 @@ test('tapping groups zooms in until a pin opens its card', async ({ page }) => {
 
 test('a pinch separates the pins and keeps their size', async ({ page }) => {
   await openApp(page, '/map/boat_ramp')
-  const group = page.getByLabel(/^1\d places near/)
+  const group = page.getByLabel(await listMarkers(page).first().getAttribute('aria-label'), { exact: true })
   await pinchOpen(page, await getCenter(group))
 
   await expect(group).toHaveCount(0)

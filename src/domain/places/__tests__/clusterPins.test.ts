@@ -30,6 +30,14 @@ describe('clusterPins', () => {
     )
   })
 
+  it('keeps its markers when a GPS fix reorders the pins', () => {
+    const listMarkerIds = pins => clusterPins(pins, area, 0.5).map(cluster => cluster.id)
+    fc.assert(
+      fc.property(pinsArbitrary, pins => expect(listMarkerIds([...pins].reverse())).toEqual(listMarkerIds(pins))),
+      { seed: 1 }
+    )
+  })
+
   it('leaves out pins beyond the area', () =>
     expect(clusterPins([{ x: 501, y: 0, id: 'a', name: '' }], area, 1)).toEqual([]))
 })

@@ -4,7 +4,7 @@ import { clampScale, encloseWithRectangle, fitViewport, MAX_SCALE, type Size, ty
 
 export type ProjectedPin = Point & { id: string; name: string }
 
-/** Drawn at its first pin. */
+/** Has the position, id and name of one of its pins, whatever their order. */
 export type PinCluster = ProjectedPin & { pins: ProjectedPin[] }
 
 /** Screen points between two markers, so that their targets do not overlap. */
@@ -38,12 +38,12 @@ export function clusterPins(pins: ProjectedPin[], area: Rectangle, scale: number
 
     const cellKey = Math.floor(x / cellSize) * CELL_KEY_STRIDE + Math.floor(y / cellSize)
     const cell = cells.get(cellKey)
-    if (cell) cell.pins.push(pin)
-    else cells.set(cellKey, { ...pin, pins: [pin] })
+    if (!cell || pin.id < cell.id) cells.set(cellKey, { ...pin, pins: cell?.pins ?? [] })
+    cells.get(cellKey)?.pins.push(pin)
   }
 
   const clusters: PinCluster[] = []
-  for (const cell of [...cells.values()].sort((a, b) => b.pins.length - a.pins.length)) {
+  for (const cell of [...cells.values()].sort((a, b) => b.pins.length - a.pins.length || (a.id < b.id ? -1 : 1))) {
     const neighbor = clusters.find(({ x, y }) => (x - cell.x) ** 2 + (y - cell.y) ** 2 < spacing * spacing)
     if (neighbor) neighbor.pins = neighbor.pins.concat(cell.pins)
     else clusters.push(cell)
@@ -62,7 +62,8 @@ export function resolveClusterPress(
 ): { pinId: string } | { viewport: Viewport } {
   const extent = encloseWithRectangle(pins)
   const canSeparate = scale < MAX_SCALE * 0.9 && Math.hypot(extent.width, extent.height) * MAX_SCALE > MARKER_SPACING
-  if (!canSeparate) return { pinId: pins[pins.findIndex(pin => pin.id === selectedPinId) + 1]?.id ?? id }
+  if (!canSeparate)
+    return { pinId: pins[(pins.findIndex(pin => pin.id === selectedPinId) + 1) % pins.length]?.id ?? id }
 
   const viewport = fitViewport(extent, { width: size.width / 2, height: size.height / 2 })
   return {
