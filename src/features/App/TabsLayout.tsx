@@ -21,24 +21,13 @@ const TABS = [
   { name: 'settings', title: 'Settings', Icon: Settings }
 ]
 
-function getTabOptions(routeName: string): object {
-  const { title, Icon } = TABS.find(tab => tab.name === routeName)!
-
-  return {
-    title,
-    tabBarAccessibilityLabel: title,
-    tabBarIcon: ({ color }: { color: string }) => <Icon color={color} size={24} />
-  }
-}
-
 export function TabsLayout(): ReactElement {
   const colors = useColors()
   const insets = useSafeAreaInsets()
 
   return (
     <Tabs
-      screenOptions={({ route }) => ({
-        ...getTabOptions(route.name),
+      screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.accent,
         tabBarInactiveTintColor: colors.textSecondary,
@@ -57,7 +46,19 @@ export function TabsLayout(): ReactElement {
           borderTopColor: colors.border,
           height: TAB_BAR_HEIGHT + insets.bottom
         }
-      })}
-    />
+      }}
+    >
+      {TABS.map(({ name, title, Icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarAccessibilityLabel: title,
+            tabBarIcon: ({ color }) => <Icon color={color} size={24} />
+          }}
+        />
+      ))}
+    </Tabs>
   )
 }
