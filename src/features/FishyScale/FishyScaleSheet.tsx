@@ -12,7 +12,7 @@ import { useIsLargeText } from '@/hooks/useTextScale'
 import { Calculator } from './Calculator'
 import { useIsCompactLayout } from './layoutHooks'
 
-const SHEET_HEIGHTS = { full: 744, compact: 560, largeText: 660 }
+const SHEET_HEIGHTS = { full: 744, compact: 540, largeText: 660 }
 
 const UNIT_OPTIONS = [
   { value: 'imperial', label: LENGTH_UNITS.imperial, accessibilityLabel: 'Inches' },

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useIsLargeText } from '@/hooks/useTextScale'
 
 // The safe-area height below which the fish and five-row wheels do not both fit.
-const MIN_FULL_LAYOUT_HEIGHT = 690
+const MIN_FULL_LAYOUT_HEIGHT = 716
 
 // The window width below which three full-size buttons do not fit under each wheel.
 const MIN_FULL_LAYOUT_WIDTH = 356

@@ -8,6 +8,7 @@ import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'rea
 import { Text } from '@/components/Text'
 import { MIN_TARGET_SIZE, PRESSED_OPACITY, RADIUS, SPACING } from '@/constants/theme'
 import type { WeighedSpecies } from '@/domain/weight/weighedSpecies'
+import { useIsLargeText } from '@/hooks/useTextScale'
 import { createStylesHook, useColors } from '@/hooks/useTheme'
 
 import { SpeciesPicker } from '../picker/SpeciesPicker'
@@ -32,6 +33,7 @@ export function WeighingCard({
 }: WeighingCardProps): ReactElement {
   const colors = useColors()
   const styles = useStyles()
+  const isLargeText = useIsLargeText()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
   const isProtected = species.protection === 'everywhere'
 
@@ -46,9 +48,11 @@ export function WeighingCard({
         <Text variant="heading" color="onHeader" maxScale={1.4} style={styles.fill}>
           {species.commonName}
         </Text>
-        <Text variant="secondary" color="onHeaderSecondary" maxScale={1.3}>
-          Change
-        </Text>
+        {!isLargeText && (
+          <Text variant="secondary" color="onHeaderSecondary">
+            Change
+          </Text>
+        )}
         <ChevronDown color={colors.onHeaderSecondary} size={20} />
       </Pressable>
       {hasDiagram && <FishDiagram species={species} />}
