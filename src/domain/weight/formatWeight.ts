@@ -8,7 +8,7 @@ const OUNCES_PER_POUND = 16
 const CENTIGRAMS_PER_TENTH_POUND = 4536
 const CENTIGRAMS_PER_KILOGRAM = 100_000
 
-export type WeightParts = { amount: string; unit: 'lb' | 'kg' }
+type WeightParts = { amount: string; unit: 'lb' | 'kg' }
 
 function roundKilograms(weightLb: number, decimalCount: number): number {
   const centigrams = Math.round(weightLb * TENTHS_PER_POUND) * CENTIGRAMS_PER_TENTH_POUND

@@ -16,7 +16,7 @@ type Posting = { speciesIndex: number; name: string; nameRank: number; isWholeNa
 
 export type NameIndex = SearchableMap<Posting[]>
 
-export type NameMatch = { rank: number; otherName: string | null; isCommonNameMatch: boolean }
+type NameMatch = { rank: number; otherName: string | null; isCommonNameMatch: boolean }
 
 /** Keyed by the species' index in the array given to `buildNameIndex`. */
 export type NameMatches = Map<number, NameMatch>

@@ -25,7 +25,7 @@ const EASE_OUT_INITIAL_SLOPE = 3
 const SETTLED_DISTANCE = 0.15
 
 /** A wheel's state on the UI thread. */
-export type WheelMotion = {
+type WheelMotion = {
   lastIndex: number
   /** The fractional step index at the center of the drum. */
   position: SharedValue<number>
