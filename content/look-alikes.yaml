@@ -22,7 +22,7 @@
 - species: [gray-snapper, cubera-snapper]
   difference:
     The tooth patch on the roof of the mouth is an anchor with a shank in gray snapper, and a triangle with no shank in
-    cubera snapper.
+    cubera snapper. Cubera also has thicker lips and big canines in both jaws.
 - species: [gray-snapper, schoolmaster]
   difference: Schoolmaster has yellow fins; gray snapper has gray or reddish ones.
 - species: [gray-snapper, dog-snapper]

@@ -15,7 +15,7 @@ bodyType: generic
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Many short barbels under the chin', x: 128, y: 430 }
+  - { text: 'Many short barbels under the chin', x: 126, y: 425 }
   - { text: 'High, arched back', x: 290, y: 154 }
   - { text: 'Four or five dark bars, fading on big fish', x: 600, y: 296 }
 hazards:

@@ -14,7 +14,7 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Rounded, shovel-shaped head with no notch', x: 62, y: 302 }
+  - { text: 'From above, a shovel-shaped head with no notch', x: 86, y: 176 }
   - { text: 'Small dark specks on gray-tan sides', x: 560, y: 292 }
   - { text: 'Tall, narrow first dorsal fin', x: 458, y: 164 }
 hazards:

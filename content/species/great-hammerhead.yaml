@@ -16,7 +16,7 @@ lengthType: fork
 protection: someWaters
 markPoints:
   - { text: 'Very tall, sickle-shaped dorsal fin', x: 470, y: 112 }
-  - { text: 'Hammer nearly straight across the front', x: 62, y: 300 }
+  - { text: 'From above, the hammer is nearly straight in front', x: 88, y: 152 }
   - { text: 'Pelvic fins with curved rear edges', x: 660, y: 402 }
 hazards:
   - kind: handling

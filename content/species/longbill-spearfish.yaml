@@ -14,7 +14,7 @@ bodyType: generic
 lengthType: lowerJawFork
 protection: everywhere
 markPoints:
-  - { text: 'Short bill for a billfish', x: 74, y: 311 }
+  - { text: "Slender bill, shorter than a marlin's", x: 74, y: 309 }
   - { text: 'Unspotted dorsal fin stays high along the back', x: 620, y: 224 }
   - { text: 'Very slim, flat-sided body', x: 540, y: 308 }
   - { text: 'Vent far in front of the anal fin', x: 640, y: 356 }

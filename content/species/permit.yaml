@@ -15,6 +15,6 @@ lengthType: fork
 protection: none
 markPoints:
   - { text: 'Long, dark, sickle-shaped dorsal fin', x: 620, y: 64 }
-  - { text: 'Orange-yellow patch ahead of the anal fin', x: 520, y: 472 }
+  - { text: 'Orange-yellow patch ahead of the anal fin', x: 512, y: 478 }
   - { text: 'Very deep body with a high, rounded forehead', x: 204, y: 194 }
   - { text: 'Dark, deeply forked tail', x: 1020, y: 176 }

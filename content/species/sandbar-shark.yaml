@@ -15,7 +15,7 @@ lengthType: fork
 protection: everywhere
 markPoints:
   - { text: 'Very tall dorsal fin, starting over the pectoral fin', x: 428, y: 110 }
-  - { text: 'Low ridge between the dorsal fins', x: 650, y: 246 }
+  - { text: 'Low ridge between the dorsal fins', x: 650, y: 253 }
   - { text: 'Rounded snout and stout, gray-brown body', x: 80, y: 304 }
 hazards:
   - kind: handling

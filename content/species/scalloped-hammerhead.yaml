@@ -14,7 +14,7 @@ bodyType: generic
 lengthType: fork
 protection: someWaters
 markPoints:
-  - { text: 'Arched, scalloped hammer with a center notch', x: 54, y: 300 }
+  - { text: 'From above, an arched hammer with a center notch', x: 88, y: 156 }
   - { text: 'Pelvic fins with straight rear edges', x: 654, y: 384 }
   - { text: 'Dusky tips under the pectoral fins', x: 386, y: 454 }
 hazards:

@@ -14,6 +14,6 @@ bodyType: grouper
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Ragged tail with long, uneven rays', x: 1112, y: 226 }
+  - { text: 'Ragged tail with long, uneven rays', x: 1106, y: 256 }
   - { text: 'Small brown spots, often in clusters', x: 576, y: 253 }
   - { text: 'Touch of yellow at the corner of the mouth', x: 188, y: 348 }

@@ -14,6 +14,6 @@ bodyType: generic
 lengthType: total
 protection: none
 markPoints:
-  - { text: 'Ridged, oval suction disk on top of the head', x: 210, y: 258 }
+  - { text: 'Ridged, oval suction disk on top of the head', x: 210, y: 261 }
   - { text: 'Dark stripe, edged in white, from snout to tail', x: 560, y: 300 }
   - { text: 'Lower jaw sticks out past the upper', x: 62, y: 304 }

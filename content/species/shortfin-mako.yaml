@@ -17,7 +17,7 @@ markPoints:
   - { text: 'Sharp, conical snout and large black eye', x: 112, y: 286 }
   - { text: 'Crescent tail with nearly equal lobes', x: 1076, y: 406 }
   - { text: 'Deep blue back above a white belly', x: 560, y: 262 }
-  - { text: 'Long, curved teeth that jut from the jaws', x: 164, y: 334 }
+  - { text: 'Long, slender teeth that jut from the jaws', x: 164, y: 332 }
 hazards:
   - kind: handling
     text: Hooked makos have jumped into boats, so keep it well off until it settles.

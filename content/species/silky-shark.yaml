@@ -17,7 +17,7 @@ markPoints:
   - { text: 'Small, rounded dorsal fin well behind the pectorals', x: 526, y: 192 }
   - { text: 'Long, trailing tip on the second dorsal fin', x: 872, y: 280 }
   - { text: 'Long, narrow pectoral fins', x: 416, y: 484 }
-  - { text: 'Low ridge down the back', x: 700, y: 257 }
+  - { text: 'Low ridge down the back', x: 700, y: 264 }
 hazards:
   - kind: handling
     text: It grows bold around chum, so keep hands out of the water.

@@ -15,8 +15,8 @@ lengthType: total
 protection: everywhere
 markPoints:
   - { text: 'Long, flat saw with teeth along both edges', x: 160, y: 301 }
-  - { text: 'Flattened head and wide pectoral fins', x: 490, y: 400 }
-  - { text: 'Two tall dorsal fins on a shark-like body', x: 700, y: 204 }
+  - { text: 'Flattened head and wide pectoral fins', x: 505, y: 404 }
+  - { text: 'Two tall dorsal fins on a shark-like body', x: 756, y: 264 }
 hazards:
   - kind: handling
     text: The saw sweeps sideways with great force; never grab it or put a rope on it.

@@ -15,7 +15,7 @@ lengthType: total
 protection: none
 markPoints:
   - { text: 'Diamond-shaped disk with angular wing tips', x: 234, y: 62 }
-  - { text: 'Saw-edged barb on a whip-like tail', x: 750, y: 277 }
+  - { text: 'Saw-edged barb on a whip-like tail', x: 752, y: 289 }
   - { text: 'Row of small thorns down the back', x: 350, y: 300 }
   - { text: 'Snout barely sticks out', x: 86, y: 300 }
 hazards:

@@ -17,7 +17,7 @@ protection: someWaters
 markPoints:
   - { text: 'Long, whip-like last ray on the dorsal fin', x: 730, y: 190 }
   - { text: 'Huge, mirror-bright scales', x: 520, y: 300 }
-  - { text: 'Large, upturned mouth', x: 88, y: 288 }
+  - { text: 'Large, upturned mouth', x: 90, y: 288 }
 hazards:
   - kind: handling
     text: A big one can injure people in a boat and is harmed by lifting; leave it in the water.

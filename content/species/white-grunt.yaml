@@ -15,5 +15,5 @@ lengthType: total
 protection: none
 markPoints:
   - { text: 'Wavy blue and yellow stripes on the head only', x: 262, y: 302 }
-  - { text: 'Long snout with a large, thick-lipped mouth', x: 110, y: 346 }
+  - { text: 'Long snout with a large, thick-lipped mouth', x: 110, y: 341 }
   - { text: 'Large, bronze-edged scales on the upper side', x: 520, y: 196 }

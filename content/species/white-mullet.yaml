@@ -14,7 +14,7 @@ bodyType: generic
 lengthType: fork
 protection: none
 markPoints:
-  - { text: 'Gold spot on the gill cover', x: 230, y: 298 }
+  - { text: 'Gold spot on the gill cover', x: 234, y: 298 }
   - { text: 'Clean silver sides without stripes', x: 580, y: 310 }
   - { text: 'Dark edge on the tail', x: 1100, y: 240 }
   - { text: 'Black blotch at the pectoral fin base', x: 293, y: 283 }

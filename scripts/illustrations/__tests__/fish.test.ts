@@ -36,6 +36,12 @@ test("a billfish's lower jaw starts behind the tip of its bill", () => {
   expect(measureFish(loadFish('blue-marlin'))).toMatchObject({ snoutX: 24, lowerJawX: 150 })
 })
 
+test('an inset extends topY and leaves the length landmarks unchanged', () => {
+  const inset = { drawing: DIAMOND_FISH, origin: '0,80', scale: 0.5 }
+
+  expect(measureFish({ ...DIAMOND_FISH, inset })).toEqual({ ...measureFish(DIAMOND_FISH), topY: 30 })
+})
+
 test('a percentage addresses the depth of the body', () => {
   expect(parsePoint('250,25%', createBodyShape(DIAMOND_FISH).project).y).toBeCloseTo(275, 0)
 })

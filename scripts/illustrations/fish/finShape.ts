@@ -43,7 +43,7 @@ export type FinShape = {
 const DEFAULT_ROUNDING = { rayed: 12, sickle: 3, fleshy: 6 }
 const DEFAULT_RAY_COUNT = 16
 /** Up to this many spines only stiffen the leading side of a soft fin, and its membrane barely dips between them. */
-const LEADING_SPINE_LIMIT = 3
+export const LEADING_SPINE_LIMIT = 3
 const LEADING_NOTCH = 0.05
 /** A single spine ends inside the fin's leading side, at this share of its length. */
 const LONE_SPINE_LENGTH = 0.7

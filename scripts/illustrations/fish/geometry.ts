@@ -5,7 +5,7 @@ import { createBodyShape } from './bodyShape'
 import { createFinShapes, type FinShape } from './finShape'
 import { getMarkLayer } from './painting/marks'
 import { createMarkPolygons } from './painting/markShapes'
-import { mirrorPoints, parsePoint } from './points'
+import { mirrorPoints, parsePoint, projectInsetPoint } from './points'
 import type { FishDrawing } from './types'
 
 /** Throws if a part of `drawing` lies outside the canvas. */
@@ -15,7 +15,10 @@ export function measureFish(drawing: FishDrawing): DrawingGeometry {
   const includeMirror = (points: Point[], isMirrored = false): Point[] =>
     isMirrored ? [...points, ...mirrorPoints(points)] : points
   const appendages = (drawing.marks ?? []).filter(mark => ['behind', 'front'].includes(getMarkLayer(mark)))
+  const { inset } = drawing
+  const insetOutline = inset ? createBodyShape(inset.drawing).outline.map(point => projectInsetPoint(inset, point)) : []
   const extent = getBounds([
+    ...insetOutline,
     ...body.dorsal,
     ...body.ventral,
     ...fins.flatMap(({ contour, fin }) => includeMirror(contour, fin.isMirrored)),

@@ -19,11 +19,25 @@ import { paintEye, paintHead } from './painting/head'
 import { addMirrorImage, getMarkLayer, paintMark } from './painting/marks'
 import { paintJaws, paintMouthInside, paintTeeth } from './painting/mouth'
 import { paintScales } from './painting/scales'
-import { parseCurve } from './points'
-import type { FishDrawing, MarkStyle } from './types'
+import { parseCurve, projectInsetPoint } from './points'
+import type { FishDrawing, Inset, MarkStyle } from './types'
 
-/** The SVG document of `drawing`, with its layers from back to front. */
+/** The SVG document of `drawing`. */
 export function paintFish(drawing: FishDrawing): string {
+  return createDocument(DRAWING_CANVAS, paintLayers(drawing), drawing.inset ? paintInset(drawing.inset) : '')
+}
+
+function paintInset(inset: Inset): string {
+  const offset = projectInsetPoint(inset, { x: 0, y: 0 })
+  return createElement(
+    'g',
+    { transform: `translate(${offset.x} ${offset.y}) scale(${inset.scale})` },
+    fadeIntoTail(createBodyShape(inset.drawing), paintLayers(inset.drawing))
+  )
+}
+
+/** The layers of `drawing`, from back to front. */
+function paintLayers(drawing: FishDrawing): string {
   const { body, head, marks = [], finlets = [] } = drawing
   const { mouth } = head
   const shape = createBodyShape(drawing)
@@ -50,8 +64,7 @@ export function paintFish(drawing: FishDrawing): string {
   const trunk =
     paintHalo(shape.outline) + skin + strokeCurves([shape.outline], 1.3, { color: body.lineColor, opacity: 0.7 })
   const teeth = mouth ? paintTeeth(mouth, shape) : ''
-  return createDocument(
-    DRAWING_CANVAS,
+  return [
     ...fins.map(({ contour, fin }) => addMirrorImage(paintHalo(contour), fin.isMirrored)),
     ...paintMarks('behind'),
     ...paintFins('behind'),
@@ -62,7 +75,7 @@ export function paintFish(drawing: FishDrawing): string {
     ...paintFins('front'),
     ...paintMarks('front'),
     ...head.eyes.map(eye => paintEye(eye, shape))
-  )
+  ].join('')
 }
 
 function paintLateralLine({ lateralLine }: FishDrawing, shape: BodyShape): string {

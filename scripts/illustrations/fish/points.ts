@@ -1,7 +1,7 @@
 import { DRAWING_CANVAS } from '@/domain/species/drawingGeometry'
 
 import { createSpline, getItem, resampleCurve, type ControlPoint, type Point } from '../curves'
-import type { Points } from './types'
+import type { Inset, Points } from './types'
 
 /** Maps `x` and a level, from 0 at the back to 1 at the belly, to the canvas. */
 export type Projection = (x: number, level: number) => Point
@@ -41,6 +41,12 @@ export function parseCurve(text: Points, project: Projection, isClosed = false):
 
 export function parsePolygon(text: Points, project: Projection): Point[] {
   return parseCurve(text.replaceAll('!', '').replaceAll(/\S+/g, '$&!'), project, true)
+}
+
+/** Maps a point of `inset.drawing` to the canvas. */
+export function projectInsetPoint({ origin, scale }: Inset, { x, y }: Point): Point {
+  const offset = getItem(parseLandmarks(origin), 0)
+  return { x: offset.x + x * scale, y: offset.y + (y - DRAWING_CANVAS.height / 2) * scale }
 }
 
 export function mirrorPoints(points: Point[]): Point[] {

@@ -28,6 +28,15 @@ export type FishDrawing = {
   lateralLine?: { points: Points; color?: Color; width?: number; opacity?: number; isSolid?: boolean }
   /** Painted in order within each layer. */
   marks?: Mark[]
+  inset?: Inset
+}
+
+/** A detail from another view, such as a head from above. Its body fades out over `tailBlend`. */
+export type Inset = {
+  drawing: Omit<FishDrawing, 'inset'>
+  /** The canvas position of the point 0,300 of `drawing`. */
+  origin: Points
+  scale: number
 }
 
 export type Body = {
@@ -140,7 +149,7 @@ export type Fin = {
   spineShare?: number
   /** How far the membrane dips between spines, as a share of their length. Default 0.24; 0.8 for a lionfish. */
   notch?: number
-  /** Default 3.6. */
+  /** Default 3.6, or 5.4 for up to three spines. */
   spineWidth?: number
   rayColor?: Color
   /** Contrast of the rays. Default 1. */

@@ -21,13 +21,17 @@ import {
 import { createRandom } from '../../random'
 import { applyClip, applyMask, createElement, createLinearGradient, fillPolygons, strokeCurves } from '../../svg'
 import type { BodyShape } from '../bodyShape'
-import { ROOT_DEPTH, type FinShape } from '../finShape'
+import { LEADING_SPINE_LIMIT, ROOT_DEPTH, type FinShape } from '../finShape'
 import type { FinBorder, Finlets } from '../types'
 import { paintHalo } from './body'
 import { addMirrorImage, paintMark } from './marks'
 
 const COLOR_BAND_COUNT = 28
-const DEFAULT_SPINE_WIDTH = 3.6
+/** The few spines that lead a soft fin need more width and contrast than a row, to stand out from the rays. */
+const SPINE_STYLES = {
+  row: { width: 3.6, lightness: 0.38, shadowOpacity: 0.16, outlineOpacity: 0.5 },
+  leading: { width: 5.4, lightness: 0.55, shadowOpacity: 0.3, outlineOpacity: 0.8 }
+}
 
 export function getFinLayer({ fin, isMedian }: FinShape): 'behind' | 'front' {
   return fin.layer ?? (isMedian && fin.kind !== 'fleshy' ? 'behind' : 'front')
@@ -37,11 +41,12 @@ export function paintFin(shape: FinShape, body: BodyShape): string {
   const { fin, membrane, contour } = shape
   const isFleshy = fin.kind === 'fleshy'
   const isOnFlank = getFinLayer(shape) === 'front' && !shape.isMedian
-  const spineWidth = fin.spineWidth ?? DEFAULT_SPINE_WIDTH
+  const spineStyle = SPINE_STYLES[shape.spines.length > LEADING_SPINE_LIMIT ? 'row' : 'leading']
+  const spineWidth = fin.spineWidth ?? spineStyle.width
   const spines = shape.spines.map(spine =>
     createRibbon(spine, [spineWidth * 1.25, spineWidth, spineWidth * 0.9, spineWidth * 0.7, 0.6])
   )
-  const spineColor = fin.rayColor ?? mixColors(parseGradient(fin.colors)(0.6), WHITE, 0.38)
+  const spineColor = fin.rayColor ?? mixColors(parseGradient(fin.colors)(0.6), WHITE, spineStyle.lightness)
   const painted = createElement(
     'g',
     { opacity: fin.opacity ?? (isOnFlank && (fin.kind ?? 'rayed') === 'rayed' ? 0.88 : 1) },
@@ -50,9 +55,13 @@ export function paintFin(shape: FinShape, body: BodyShape): string {
       [membrane, ...spines],
       paintMembrane(shape),
       isFleshy ? paintFlesh(shape, body) : paintRays(shape, body),
-      strokeCurves(shape.spines, spineWidth * 3.4, { color: body.lineColor, opacity: 0.16, blur: 2 }),
+      strokeCurves(shape.spines, spineWidth * 3.4, {
+        color: body.lineColor,
+        opacity: spineStyle.shadowOpacity,
+        blur: 2
+      }),
       fillPolygons(spines, { color: spineColor }),
-      strokeCurves(spines, 0.8, { color: body.lineColor, opacity: 0.5 }),
+      strokeCurves(spines, 0.8, { color: body.lineColor, opacity: spineStyle.outlineOpacity }),
       paintBorders(shape),
       ...(fin.marks ?? []).map(mark => paintMark(mark, body, membrane)),
       shape.isMedian && !shape.isCaudal && !isFleshy

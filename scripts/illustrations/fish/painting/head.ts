@@ -12,7 +12,7 @@ import {
   type Point
 } from '../../curves'
 import { createRandom } from '../../random'
-import { fillGlow, fillPolygons, fillRadialGradient, strokeCurves } from '../../svg'
+import { applyClip, fillGlow, fillPolygons, fillRadialGradient, strokeCurves } from '../../svg'
 import type { BodyShape } from '../bodyShape'
 import { parseCurve, parsePoint, parsePoints } from '../points'
 import type { Eye, FishDrawing } from '../types'
@@ -141,7 +141,7 @@ export function paintHead(drawing: FishDrawing, { project, lineColor }: BodyShap
   ].join('')
 }
 
-export function paintEye(eye: Eye, { project, lineColor }: BodyShape): string {
+export function paintEye(eye: Eye, { project, lineColor, outline }: BodyShape): string {
   const { radius, iris, pupilSize = 0.58, aspect = 1 } = eye
   const center = parsePoint(eye.center, project)
   const locate = (x: number, y: number): Point => ({ x: center.x + x * radius, y: center.y + y * radius * aspect })
@@ -149,7 +149,8 @@ export function paintEye(eye: Eye, { project, lineColor }: BodyShape): string {
   const pupilHeight = radius * aspect * (eye.hasSlitPupil ? 0.78 : pupilSize)
   const pupil = createEllipse(locate(-0.03, 0), radius * (eye.hasSlitPupil ? 0.27 : pupilSize * 1.05), pupilHeight)
   const irisColors = [iris, iris, iris, mixColors(iris, WHITE, 0.35), iris, mixColors(iris, lineColor, 0.6)]
-  return [
+  const socket = applyClip(
+    [outline],
     fillGlow(locate(0, -0.1), radius * 2, radius * 1.9 * aspect, { color: lineColor, opacity: 0.42 }),
     fillPolygons([createRibbon(sliceCurve(createOval(1.24), 0.9, 0.6), [0, radius * 0.14, 0])], {
       color: WHITE,
@@ -158,7 +159,10 @@ export function paintEye(eye: Eye, { project, lineColor }: BodyShape): string {
     fillPolygons([createRibbon(sliceCurve(createOval(1.2), 0, 0.5), [0, radius * 0.2, 0])], {
       color: WHITE,
       opacity: 0.36
-    }),
+    })
+  )
+  return [
+    socket,
     fillRadialGradient(
       center,
       radius,

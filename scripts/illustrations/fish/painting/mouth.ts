@@ -4,6 +4,8 @@ import {
   createFractions,
   createRibbon,
   createSpline,
+  getDirection,
+  getDistance,
   getItem,
   getLastItem,
   getLength,
@@ -19,10 +21,19 @@ import {
   type Point
 } from '../../curves'
 import { createRandom } from '../../random'
-import { fillGlow, fillPolygons, strokeCurves } from '../../svg'
+import { createLinearGradient, fillGlow, fillPolygons, strokeCurves } from '../../svg'
 import { DEFAULT_LIP_THICKNESS, type BodyShape } from '../bodyShape'
 import { parseCurve } from '../points'
 import type { Body, Mouth } from '../types'
+
+/** A jaw longer than this multiple of the other is a bill or a snout. */
+const MAXIMUM_JAW_RATIO = 1.3
+/** The inside follows a bill for this multiple of the shorter jaw's length, so that its front edge slants. */
+const BILL_COVERAGE_RATIO = 1.12
+/** The front edge of the inside curves toward the corner by this share of the distance between the jaw tips. */
+const GAPE_CONCAVITY = 0.12
+/** The rounded tip of a jaw takes this share of its length. */
+const JAW_TIP_SHARE = 0.02
 
 function parseJaws(mouth: Mouth, { project }: BodyShape): { upper: Point[]; lower: Point[] } {
   return { upper: parseCurve(mouth.line, project), lower: parseCurve(mouth.lowerLine ?? mouth.line, project) }
@@ -32,14 +43,26 @@ function parseJaws(mouth: Mouth, { project }: BodyShape): { upper: Point[]; lowe
 export function paintMouthInside(mouth: Mouth, shape: BodyShape): string {
   if (!mouth.lowerLine) return ''
   const { upper, lower } = parseJaws(mouth, shape)
-  const length = Math.min(getLength(upper), getLength(lower)) * 0.95
-  const [roof = [], floor = []] = [upper, lower].map(jaw => sliceCurve(jaw, 1 - length / getLength(jaw), 1))
+  const shorterLength = Math.min(getLength(upper), getLength(lower))
+  const [roof = [], floor = []] = [upper, lower].map(jaw => {
+    const ratio = getLength(jaw) / shorterLength
+    return sliceCurve(jaw, ratio > MAXIMUM_JAW_RATIO ? 1 - BILL_COVERAGE_RATIO / ratio : JAW_TIP_SHARE, 1)
+  })
   const corner = getLastItem(upper)
-  const middle = interpolatePoints(interpolatePoints(getItem(roof, 0), getItem(floor, 0), 0.5), corner, 0.05)
-  const inside = [...roof, ...reverseCurve(floor), ...createSpline([getItem(floor, 0), middle, getItem(roof, 0)])]
+  const [roofTip, floorTip] = [getItem(roof, 0), getItem(floor, 0)]
+  const front = interpolatePoints(roofTip, floorTip, 0.5)
+  const middle = movePoint(front, getDirection(front, corner), getDistance(roofTip, floorTip) * GAPE_CONCAVITY)
+  const inside = [...roof, ...reverseCurve(floor), ...createSpline([floorTip, middle, roofTip])]
   const color = mouth.insideColor ?? mixColors(shape.lineColor, '#7a4644', 0.4)
+  const [definition, fill] = createLinearGradient(front, corner, [
+    { color: mixColors(color, '#c9a59c', 0.4) },
+    { color },
+    { color: mixColors(color, BLACK, 0.25) },
+    { color: mixColors(color, BLACK, 0.55) }
+  ])
   return (
-    fillPolygons([inside], { color }) +
+    definition +
+    fillPolygons([inside], { color: fill }) +
     strokeCurves(
       [roof, floor].map(jaw => sliceCurve(jaw, 0.25, 1)),
       5,
@@ -64,7 +87,7 @@ export function paintTeeth(mouth: Mouth, shape: BodyShape): string {
       })
     )
   )
-  return fillPolygons(teeth, { color: '#fbf7ea' }) + strokeCurves(teeth, 0.5, { color: shape.lineColor, opacity: 0.6 })
+  return fillPolygons(teeth, { color: '#fbf7ea' }) + strokeCurves(teeth, 0.7, { color: shape.lineColor, opacity: 0.7 })
 }
 
 export function paintJaws(mouth: Mouth, body: Body, shape: BodyShape): string {

@@ -92,14 +92,25 @@ export default {
     },
     {
       kind: 'fringe',
-      points: '256,98.5% 690,98.5%',
-      count: 29,
-      length: -13,
-      width: 20,
-      slant: 13,
-      color: '#c9c8b6',
-      ring: { color: '#26342e', width: 0.8, opacity: 0.65 },
+      points: '270,98.5% 690,98.5%',
+      count: 30,
+      length: -8.5,
+      width: 17,
+      slant: 10,
+      color: '#c4c8c0',
+      ring: { color: '#26342e', width: 0.6, opacity: 0.65 },
       layer: 'behind'
+    },
+    {
+      kind: 'fringe',
+      points: '270,100% 690,100%',
+      count: 30,
+      length: 15,
+      width: 2.2,
+      slant: -11,
+      color: '#26342e',
+      opacity: 0.35,
+      layer: 'surface'
     }
   ]
 } satisfies FishDrawing

@@ -77,7 +77,7 @@ export default {
     },
     {
       kind: 'stroke',
-      points: '78,338 60,362 54,394 62,426',
+      points: '80,338 72,362 74,394 90,428',
       width: [5, 4, 1],
       color: '#767e74',
       ring: { color: '#222822', width: 0.6, opacity: 0.7 },

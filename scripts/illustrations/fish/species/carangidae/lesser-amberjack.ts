@@ -89,11 +89,12 @@ export default {
     },
     {
       kind: 'stroke',
-      points: '166,288 204,242 232,208 254,176',
-      width: [26, 32, 30, 26],
+      points: '140,314 176,276 206,240 232,208 254,176',
+      width: [4, 32, 30, 27, 22],
       color: '#2e2214',
-      opacity: 0.88,
-      blur: 3
+      opacity: 0.78,
+      blur: 3,
+      layer: 'surface'
     }
   ]
 } satisfies FishDrawing

@@ -73,20 +73,32 @@ export default {
   marks: [
     {
       kind: 'shape',
-      points: '380,476 450,450 530,436 610,432 570,504 470,510',
-      color: '#f0ac28',
-      opacity: 0.88,
-      blur: 16
+      points: '360,480 450,466 530,456 610,446 570,510 470,514',
+      color: '#e8b848',
+      opacity: 0.6,
+      blur: 15
     },
     {
-      kind: 'spot',
-      points: '490,290',
-      radius: 42,
-      stretch: 1.25,
+      kind: 'mottling',
+      region: '400,98% 460,92% 530,89% 596,94% 580,100% 400,100%',
+      size: 12,
+      coverage: 0.55,
+      stretch: 2,
+      color: '#e8a020',
+      opacity: 0.5,
+      blur: 3
+    },
+    {
+      kind: 'spots',
+      region: '444,284 470,260 516,260 544,286 520,318 468,318',
+      count: 170,
+      radius: [1, 3],
+      gap: 0.5,
+      stretch: 0.7,
       color: '#404854',
-      opacity: 0.45,
-      blur: 10,
-      roughness: 12
-    }
+      opacity: 0.3,
+      blur: 1.2
+    },
+    { kind: 'spot', points: '492,289', radius: 34, stretch: 1.4, color: '#404854', opacity: 0.2, blur: 13 }
   ]
 } satisfies FishDrawing

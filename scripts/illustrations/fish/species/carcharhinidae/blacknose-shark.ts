@@ -143,12 +143,24 @@ export default {
     },
     {
       kind: 'spot',
-      points: '50,305',
-      radius: 19,
-      stretch: 1.5,
-      color: '#15161a',
-      opacity: 0.92,
-      blur: 5,
+      points: '54,305',
+      radius: 14,
+      stretch: 2,
+      color: '#2c2c2a',
+      opacity: 0.82,
+      blur: 7,
+      roughness: 3,
+      layer: 'surface'
+    },
+    {
+      kind: 'spots',
+      region: '46,20% 84,25% 84,85% 46,90%',
+      count: 50,
+      radius: [0.6, 1.4],
+      gap: 1,
+      color: '#22221f',
+      opacity: 0.35,
+      blur: 0.5,
       layer: 'surface'
     }
   ]

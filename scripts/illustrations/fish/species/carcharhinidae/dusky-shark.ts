@@ -150,22 +150,6 @@ export default {
       opacity: 0.6,
       layer: 'surface'
     },
-    {
-      kind: 'stroke',
-      points: '544,229 609,237 674,248 739,260 804,272',
-      width: [4, 13, 14, 13, 4],
-      color: '#8c949a',
-      ring: { color: '#1c2025', width: 1, opacity: 0.8 },
-      layer: 'behind'
-    },
-    {
-      kind: 'stroke',
-      points: '544,1% 804,2%',
-      width: [0, 7, 7, 0],
-      color: '#1c2025',
-      opacity: 0.6,
-      blur: 1.5,
-      layer: 'surface'
-    }
+    { kind: 'ridge', points: '544,3% 804,6%', width: 8, color: '#434c56', opacity: 0.75 }
   ]
 } satisfies FishDrawing

@@ -4,7 +4,7 @@ export default {
   body: {
     dorsal: '42,306 52,297 120,274 220,247 340,229 460,226 600,240 740,265 850,284 905,285 946,272',
     ventral: '42,306 54,315 120,334 220,360 340,376 470,379 610,367 740,345 850,326 905,323 944,332',
-    colors: '0:#4c6172 28:#748796 62:#9eadb7 100:#b8c3c9',
+    colors: '0:#565f66 28:#7c858b 62:#a3aaad 100:#bcc1c2',
     lineColor: '#1f272f',
     sheen: 0.42,
     grain: 0.7,
@@ -13,14 +13,14 @@ export default {
   head: {
     eyes: [{ center: '124,297', radius: 8.5, iris: '#aaa780', hasSlitPupil: true }],
     mouth: { line: '116,333 150,329 192,339', lips: 0 },
-    gillSlits: { first: '244,268 248,312 245,357', last: '316,271 320,310 319,348' }
+    gillSlits: { first: '244,282 249,317 245,353', last: '316,284 321,314 319,344' }
   },
   caudal: {
     kind: 'fleshy',
     edge: '1160,134 1150,168 1122,194! 1114,189! 1060,256 1016,310 1020,358 1032,416',
     front: '1050,196',
     rear: '982,372',
-    colors: '#8596a3 #748796 #5a6e7f'
+    colors: '#8b9499 #7c858b #636c73'
   },
   fins: [
     {
@@ -29,7 +29,7 @@ export default {
       edge: '347,432 353,412 361,392 368,378 372,373',
       front: '317,381 326,406 336,422',
       rounding: 7,
-      colors: '#8998a4 #96a3ac',
+      colors: '#8f969b #9ba1a5',
       layer: 'behind'
     },
     {
@@ -38,7 +38,7 @@ export default {
       edge: '508,122 515,163 526,193 546,216 570,227',
       front: '438,191 465,157 487,135',
       rounding: 7,
-      colors: '#526777 #627686 #5a6e7f'
+      colors: '#5b646b #6a737a #636c73'
     },
     {
       kind: 'fleshy',
@@ -46,7 +46,7 @@ export default {
       edge: '824,245 832,262 847,272 876,279',
       front: '806,256',
       rounding: 3,
-      colors: '#526777 #627686 #5a6e7f'
+      colors: '#5b646b #6a737a #636c73'
     },
     {
       kind: 'fleshy',
@@ -54,7 +54,7 @@ export default {
       edge: '832,371 827,351 836,339 864,331',
       front: '808,359',
       rounding: 3,
-      colors: '#cad2d6 #9eadb7 #748796'
+      colors: '#cdd1d2 #a3aaad #7c858b'
     },
     {
       kind: 'fleshy',
@@ -62,7 +62,7 @@ export default {
       edge: '670,399 676,379 687,366 706,358',
       front: '648,386',
       rounding: 5,
-      colors: '#ced5d9 #9eadb7 #748796'
+      colors: '#d1d4d5 #a3aaad #7c858b'
     },
     {
       kind: 'fleshy',
@@ -70,7 +70,7 @@ export default {
       edge: '420,468 411,439 405,409 408,390 414,382',
       front: '341,388 371,427 396,452',
       rounding: 7,
-      colors: '#9eadb7 #748796 #586c7d'
+      colors: '#a3aaad #7c858b #616a71'
     }
   ],
   marks: [

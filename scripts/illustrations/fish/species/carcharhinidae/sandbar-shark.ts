@@ -146,22 +146,6 @@ export default {
       opacity: 0.6,
       layer: 'surface'
     },
-    {
-      kind: 'stroke',
-      points: '488,224 560,233 633,245 706,258 778,271',
-      width: [4, 13, 14, 13, 4],
-      color: '#a89f90',
-      ring: { color: '#272522', width: 1, opacity: 0.8 },
-      layer: 'behind'
-    },
-    {
-      kind: 'stroke',
-      points: '488,1% 778,2%',
-      width: [0, 7, 7, 0],
-      color: '#272522',
-      opacity: 0.6,
-      blur: 1.5,
-      layer: 'surface'
-    }
+    { kind: 'ridge', points: '488,3% 778,6%', width: 8, color: '#625a4e', opacity: 0.75 }
   ]
 } satisfies FishDrawing

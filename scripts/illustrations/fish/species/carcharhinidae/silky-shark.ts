@@ -149,22 +149,6 @@ export default {
       opacity: 0.6,
       layer: 'surface'
     },
-    {
-      kind: 'stroke',
-      points: '568,240 626,247 684,255 742,265 800,275',
-      width: [4, 13, 14, 13, 4],
-      color: '#8b8780',
-      ring: { color: '#1d1f22', width: 1, opacity: 0.8 },
-      layer: 'behind'
-    },
-    {
-      kind: 'stroke',
-      points: '568,1% 800,2%',
-      width: [0, 7, 7, 0],
-      color: '#1d1f22',
-      opacity: 0.6,
-      blur: 1.5,
-      layer: 'surface'
-    }
+    { kind: 'ridge', points: '568,3% 800,6%', width: 8, color: '#474a4e', opacity: 0.75 }
   ]
 } satisfies FishDrawing

@@ -125,7 +125,7 @@ export default {
         '236,300 255,300 274,300 293,300 312,300 331,300 350,300 369,300 388,300 407,300 426,300 445,300 464,300 483,300 502,300 521,300 540,300 559,300',
       radius: 2.6,
       stretch: 1.9,
-      color: '#d2c6a8',
+      color: '#b4a888',
       ring: { color: '#262116', width: 1.2, opacity: 0.55 },
       layer: 'front'
     },
@@ -141,33 +141,34 @@ export default {
     },
     {
       kind: 'fringe',
-      points: '706,290 750,276 790,262',
-      count: 13,
-      length: 6.3,
-      width: 4,
-      slant: -5,
-      color: '#efe6ce',
+      points: '716,295 750,289 780,283',
+      count: 15,
+      length: 4,
+      width: 2.6,
+      slant: -3,
+      color: '#b4a684',
       ring: { color: '#262116', width: 0.5 },
       layer: 'front'
     },
     {
       kind: 'fringe',
-      points: '706,290 750,276 790,262',
-      count: 13,
-      length: -6.3,
-      width: 4,
-      slant: -5,
-      color: '#efe6ce',
+      points: '716,295 750,289 780,283',
+      count: 15,
+      length: -4,
+      width: 2.6,
+      slant: -3,
+      color: '#b4a684',
       ring: { color: '#262116', width: 0.5 },
       layer: 'front'
     },
     {
       kind: 'stroke',
-      points: '680,298 750,276 806,256',
-      width: [9, 7, 0.5],
-      color: '#efe6ce',
-      ring: { color: '#262116', width: 0.7 },
+      points: '690,299 750,289 794,280',
+      width: [7, 5, 0.5],
+      color: '#b4a684',
+      ring: { color: '#262116', width: 0.6 },
       layer: 'front'
-    }
+    },
+    { kind: 'stroke', points: '664,301 694,299 726,293', width: [12, 12, 4], color: '#756a52', blur: 2, layer: 'front' }
   ]
 } satisfies FishDrawing

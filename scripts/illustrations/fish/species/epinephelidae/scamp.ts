@@ -1,22 +1,5 @@
 import type { FishDrawing } from '../../types'
 
-const CLUSTER_CENTERS = [
-  '361,207 394,290 395,236 427,208 430,271 477,203 481,292 497,255 511,340 533,229 539,268 542,307 551,354',
-  '574,209 576,253 592,327 612,220 622,290 631,331 666,271 669,227 680,312 706,349 716,245 740,291 755,329',
-  '785,256 808,308 838,269 853,319 884,294 920,273 921,313'
-].flatMap(row => row.split(' '))
-
-/** Four to six spots around each cluster center; the index varies their count, angle and distance. */
-const CLUSTER_SPOTS = CLUSTER_CENTERS.flatMap((center, clusterIndex) => {
-  const [x = 0, y = 0] = center.split(',').map(Number)
-  const spotCount = 4 + (clusterIndex % 3)
-  return Array.from({ length: spotCount }, (_, spotIndex) => {
-    const angle = clusterIndex + (spotIndex * 2 * Math.PI) / spotCount
-    const distance = 7 + ((clusterIndex + spotIndex * 3) % 5)
-    return `${Math.round(x + 1.2 * distance * Math.cos(angle))},${Math.round(y + distance * Math.sin(angle))}`
-  })
-}).join(' ')
-
 export default {
   body: {
     dorsal: '68,306 80,292 146,256 244,212 350,186 466,180 596,194 724,228 826,260 884,266 950,256',
@@ -41,7 +24,7 @@ export default {
     nostrils: '124,280 138,275'
   },
   caudal: {
-    edge: '1154,176! 1102,214! 1128,210! 1086,240! 1124,238! 1076,264! 1092,272! 1070,286! 1112,294! 1070,308! 1088,320! 1072,332! 1120,354! 1078,356! 1100,378! 1086,380! 1134,410! 1104,402! 1150,440!',
+    edge: '1154,176 1108,226 1088,270 1084,308 1088,346 1108,390 1150,440',
     rays: 26,
     rayStrength: 0.7,
     rounding: 1,
@@ -86,15 +69,44 @@ export default {
   lateralLine: { points: '340,22% 470,20% 640,29% 810,46% 946,50%', opacity: 0.18 },
   marks: [
     {
-      kind: 'spot',
-      points: CLUSTER_CENTERS.join(' '),
-      radius: 15,
+      kind: 'mottling',
+      region: '330,3% 945,3% 945,80% 390,76%',
+      size: 24,
+      coverage: 0.42,
+      stretch: 1.3,
       color: '#66421f',
-      opacity: 0.24,
-      blur: 4,
-      roughness: 3
+      opacity: 0.26,
+      blur: 4
     },
-    { kind: 'spot', points: CLUSTER_SPOTS, radius: 3.9, color: '#553014', opacity: 0.74, blur: 1, roughness: 1.8 },
+    {
+      kind: 'spots',
+      region: '330,3% 945,3% 945,78% 390,72%',
+      count: 330,
+      radius: [2.8, 4.8],
+      gap: 1.5,
+      stretch: 1.2,
+      seed: 3,
+      color: '#553014',
+      opacity: 0.66,
+      blur: 1,
+      roughness: 1.4
+    },
+    {
+      kind: 'stroke',
+      points: [
+        '1090,232 1114,221 1138,212',
+        '1076,256 1098,248 1116,243',
+        '1070,276 1098,271 1126,268',
+        '1068,298 1086,297 1102,297',
+        '1068,318 1094,320 1118,321',
+        '1070,340 1090,343 1106,346',
+        '1076,360 1102,368 1130,375',
+        '1090,384 1110,393 1128,399'
+      ],
+      width: [13, 7, 0.8],
+      color: '#504135',
+      layer: 'behind'
+    },
     {
       kind: 'spots',
       region: '110,3% 945,3% 945,90% 380,86% 300,44% 200,36%',
@@ -108,10 +120,10 @@ export default {
     {
       kind: 'stroke',
       points: '150,336 176,346 198,354',
-      width: [2, 12, 14],
-      color: '#eec832',
-      opacity: 0.8,
-      blur: 2.5,
+      width: [2, 11, 9],
+      color: '#dcbc48',
+      opacity: 0.62,
+      blur: 3,
       layer: 'surface'
     },
     {

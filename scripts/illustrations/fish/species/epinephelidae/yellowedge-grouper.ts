@@ -80,9 +80,9 @@ export default {
       points: '192,286 222,310 256,328 288,350',
       width: [3, 6, 5, 2],
       roughness: 1,
-      color: '#a5dcf6',
-      opacity: 0.85,
-      blur: 1,
+      color: '#9cc8e0',
+      opacity: 0.65,
+      blur: 1.8,
       ring: { color: '#4d7fa6', width: 1.3, opacity: 0.5 },
       layer: 'surface'
     },

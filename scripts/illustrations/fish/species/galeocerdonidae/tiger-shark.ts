@@ -155,23 +155,7 @@ export default {
       layer: 'surface'
     },
     { kind: 'stroke', points: '80,340 122,334 178,350', width: [5, 5, 1], color: '#2e2424', layer: 'surface' },
-    {
-      kind: 'stroke',
-      points: '500,221 562,231 623,242 684,255 746,268',
-      width: [4, 13, 14, 13, 4],
-      color: '#a3aaa2',
-      ring: { color: '#222627', width: 1, opacity: 0.8 },
-      layer: 'behind'
-    },
-    {
-      kind: 'stroke',
-      points: '500,1% 746,2%',
-      width: [0, 7, 7, 0],
-      color: '#222627',
-      opacity: 0.6,
-      blur: 1.5,
-      layer: 'surface'
-    },
+    { kind: 'ridge', points: '500,3% 746,6%', width: 8, color: '#545d5a', opacity: 0.75 },
     {
       kind: 'bars',
       x: [340, 384, 430, 474, 520, 566, 610, 654, 698, 740, 780],

@@ -3,7 +3,7 @@ import type { FishDrawing } from '../../types'
 export default {
   body: {
     dorsal: '66,326 74,309 128,272 190,210 268,158 370,136 500,144 640,186 776,244 866,266 952,256',
-    ventral: '70,356 82,372 150,400 250,430 380,450 520,450 650,424 774,374 866,348 952,358',
+    ventral: '70,348 82,366 150,400 250,430 380,450 520,450 650,424 774,374 866,348 952,358',
     colors: '0:#66664c 16:#94906c 38:#bebc9e 60:#d8d8c6 80:#e8e8de 96:#f6f4ec',
     lineColor: '#34301c',
     sheen: 0.65,
@@ -14,11 +14,11 @@ export default {
     eyes: [{ center: '222,240', radius: 22, iris: '#c8b068' }],
     mouth: {
       line: '66,326 124,334 190,358',
-      lowerLine: '70,356 128,357 190,358',
+      lowerLine: '70,348 128,351 190,358',
       lips: 12,
       maxilla: 19,
       lipColor: '#c4bca4',
-      insideColor: '#cc3820'
+      insideColor: '#b4402c'
     },
     gillCover: '310,190 350,234 374,286 358,338 318,394 248,428',
     preopercle: '288,222 306,292 298,356 232,396',
@@ -74,9 +74,9 @@ export default {
     {
       kind: 'shape',
       points: '66,322 186,206 290,150 342,220 366,290 330,370 240,404 150,380',
-      color: '#ccac40',
-      opacity: 0.75,
-      blur: 9
+      color: '#c4ac54',
+      opacity: 0.6,
+      blur: 20
     },
     {
       kind: 'stroke',
@@ -93,12 +93,12 @@ export default {
         '206,364 260,360 334,360',
         '176,386 246,383 312,382'
       ],
-      width: [3, 6.5, 6.5, 2],
+      width: [1.5, 5, 4.5, 0],
       wave: [1.4, 52],
-      color: '#3c94ec',
-      opacity: 0.95,
-      blur: 0.5,
-      ring: { color: '#24507c', width: 1.1, opacity: 0.55 }
+      color: '#4c90cc',
+      opacity: 0.85,
+      blur: 0.8,
+      ring: { color: '#24507c', width: 0.8, opacity: 0.35 }
     },
     {
       kind: 'shape',

@@ -73,11 +73,19 @@ export default {
   marks: [
     {
       kind: 'shape',
-      points: '216,274 240,272 256,294 246,320 224,322 214,298',
-      color: '#dcac2c',
-      opacity: 0.82,
+      points: '224,278 242,276 256,294 252,314 236,312 226,296',
+      color: '#d4ac3c',
+      opacity: 0.85,
       blur: 5,
-      roughness: 3,
+      roughness: 3
+    },
+    {
+      kind: 'stroke',
+      points: ['218,288 250,282', '219,293 256,294', '219,298 254,306', '218,302 246,316'],
+      width: [0, 3, 0],
+      color: '#b88c20',
+      opacity: 0.4,
+      blur: 0.8,
       layer: 'surface'
     },
     {
@@ -92,9 +100,9 @@ export default {
     },
     {
       kind: 'shape',
-      points: '282,268 298,267 307,280 299,298 286,302',
-      color: '#12161e',
-      opacity: 0.9,
+      points: '283,270 296,268 302,278 295,290 286,302',
+      color: '#18202c',
+      opacity: 0.8,
       blur: 2.4,
       roughness: 1.5,
       layer: 'front'

@@ -1,128 +1,141 @@
-import type { FishDrawing } from '../../types'
+import type { FinBorder, FishDrawing } from '../../types'
+
+const PALE_MARGIN: FinBorder = { color: '#d6cfb8', width: 4, opacity: 0.5 }
 
 export default {
   body: {
     dorsal:
-      '36,301 39,291 52,288 170,285 284,282 322,272 366,254 430,243 520,241 640,252 770,272 890,289 970,295 1012,290',
-    ventral:
-      '36,301 39,311 52,314 170,317 284,320 322,331 366,350 430,363 520,367 640,360 770,344 890,329 970,323 1010,326',
-    colors: '0:#565242 35:#77725e 70:#8a836c 88:#a29a82 100:#e2dece',
+      '36,300 39,291 52,288 170,285 280,282 318,274 360,256 420,242 510,238 620,247 750,266 880,283 970,290 1024,291',
+    colors: '#8a836c #7d7761 #6f6a56 #7d7761 #8a836c',
     lineColor: '#28241a',
-    sheen: 0.24,
-    volume: 1,
+    sheen: 0.1,
+    volume: 0.6,
     grain: 1.1,
     tailBlend: 40
   },
   head: {
     eyes: [
-      { center: '362,324', radius: 7, iris: '#c2b47c', aspect: 0.85 },
-      { center: '362,276', radius: 6, iris: '#c2b47c', aspect: 0.75 }
+      { center: '364,274', radius: 7, iris: '#c2b47c', aspect: 0.8 },
+      { center: '364,326', radius: 7, iris: '#c2b47c', aspect: 0.8 }
     ]
   },
   caudal: {
     kind: 'fleshy',
-    edge: '1164,206 1156,240 1118,292 1086,334 1068,360',
-    front: '1086,248',
-    rear: '1036,344',
-    rounding: 10,
-    colors: '#857d65 #7f775f #958d74',
-    margins: [{ color: '#d6cfb8', width: 5, opacity: 0.5 }],
+    edge: '1166,244 1150,274 1116,306 1090,334',
+    front: '1090,268',
+    rear: '1054,320',
+    rounding: 8,
+    colors: '#77715c #6f6853 #857d65',
+    margins: [PALE_MARGIN],
     marks: [
       {
         kind: 'stroke',
-        points: '1000,308 1076,276 1152,218',
-        width: [22, 14, 0],
+        points: '1000,300 1080,286 1156,252',
+        width: [16, 11, 0],
         color: '#aaa288',
         opacity: 0.5,
-        blur: 4
+        blur: 3
       }
     ]
   },
   fins: [
     {
       kind: 'fleshy',
-      base: '380,256 540,250',
-      edge: '512,166 540,196 566,236',
-      front: '440,214',
+      base: '610,262 720,278',
+      edge: '690,196 714,226 738,262',
+      front: '646,226',
       rounding: 12,
       layer: 'behind',
-      colors: '#6a634f #857d65',
-      margins: [{ color: '#d6cfb8', width: 5, opacity: 0.5 }]
+      isMirrored: true,
+      colors: '#7a735d #8b836b #9d957c',
+      margins: [PALE_MARGIN]
     },
     {
       kind: 'fleshy',
-      base: '626,346 716,340',
-      edge: '704,412 730,388 760,358',
-      front: '660,382',
-      rounding: 10,
-      colors: '#7a725c #8b836b #9d957c',
-      margins: [{ color: '#d6cfb8', width: 5, opacity: 0.5 }]
+      base: '352,266 560,262',
+      edge: '520,140 550,184 578,240',
+      front: '410,222 468,170',
+      rounding: 16,
+      layer: 'behind',
+      isMirrored: true,
+      colors: '#7a735d #8b836b #9d957c',
+      margins: [PALE_MARGIN]
     },
     {
       kind: 'fleshy',
-      base: '356,338 548,344',
-      edge: '520,470 552,426 584,374',
-      front: '410,382 468,436',
-      rounding: 14,
-      colors: '#8e866e #857d65 #9d957c',
-      margins: [{ color: '#d6cfb8', width: 5, opacity: 0.5 }]
+      base: '640,308 730,308',
+      edge: '790,240 770,268 762,288 772,301',
+      front: '690,277 742,253',
+      rounding: 5,
+      rayStrength: 2,
+      colors: '#6a644f #5a5442 #655e4a',
+      margins: [PALE_MARGIN]
     },
     {
       kind: 'fleshy',
-      base: '630,0% 718,0%',
-      edge: '726,157 719,197 720,226 729,249 746,259',
-      front: '658,219 683,187 704,168',
-      rounding: 7,
-      colors: '#7a725c #8b836b #9d957c',
-      margins: [{ color: '#d6cfb8', width: 5, opacity: 0.5 }]
-    },
-    {
-      kind: 'fleshy',
-      base: '842,0% 918,0%',
-      edge: '930,198 922,233 920,258 928,277 944,285',
-      front: '868,254 891,225 910,208',
-      rounding: 7,
-      colors: '#7a725c #8b836b #9d957c',
-      margins: [{ color: '#d6cfb8', width: 5, opacity: 0.5 }]
+      base: '846,308 918,308',
+      edge: '968,242 950,270 944,290 954,301',
+      front: '886,278 928,255',
+      rounding: 5,
+      rayStrength: 2,
+      colors: '#6a644f #5a5442 #655e4a',
+      margins: [PALE_MARGIN]
     }
   ],
   marks: [
     {
       kind: 'fringe',
-      points: '50,290 170,287 278,284',
+      points: '50,290 170,287 274,284',
       count: 24,
       length: 19,
       width: 5,
       slant: 2,
       color: '#dccfa8',
-      ring: { color: '#28241a', width: 1 },
-      layer: 'behind'
+      ring: { color: '#28241a', width: 0.8 },
+      layer: 'behind',
+      isMirrored: true
+    },
+    { kind: 'shape', points: '20,270! 290,270! 330,300 290,330! 20,330!', color: '#9a9075', opacity: 0.9, blur: 6 },
+    { kind: 'ridge', points: '44,300 200,300 350,300', width: 9, color: '#a49a7e', opacity: 0.6 },
+    {
+      kind: 'stroke',
+      points: '380,300 520,300 700,300 1000,300',
+      width: [0, 40, 22, 6],
+      color: '#b5ad92',
+      opacity: 0.4,
+      blur: 9
     },
     {
-      kind: 'fringe',
-      points: '50,312 170,315 278,318',
-      count: 24,
-      length: -19,
-      width: 5,
-      slant: 2,
-      color: '#dccfa8',
-      ring: { color: '#28241a', width: 1 },
-      layer: 'behind'
+      kind: 'stroke',
+      points: '342,272 364,264 396,266',
+      width: [0, 7, 0],
+      color: '#28241a',
+      opacity: 0.25,
+      blur: 2.5,
+      isMirrored: true
     },
-    { kind: 'shape', points: '20,270! 290,270! 330,300 290,332! 20,332!', color: '#9a9075', opacity: 0.9, blur: 6 },
-    { kind: 'ridge', points: '44,301 200,301 350,300', width: 9, color: '#a49a7e', opacity: 0.6 },
-    { kind: 'stroke', points: '400,298 500,284 630,262', width: [0, 22, 0], color: '#b5ad92', opacity: 0.4, blur: 7 },
     {
       kind: 'spot',
-      points: '386,326 385,274',
+      points: '388,276',
       radius: 3.6,
       stretch: 1.9,
+      angle: 25,
       color: '#211d14',
       opacity: 0.85,
       blur: 0.8,
       ring: { color: '#b5ad92', width: 2, opacity: 0.6 },
-      layer: 'surface'
+      layer: 'surface',
+      isMirrored: true
     },
-    { kind: 'ridge', points: '760,80% 880,76% 1000,66%', width: 7, color: '#a29a82', opacity: 0.6 }
+    {
+      kind: 'stroke',
+      points: '366,254 420,242 510,238 566,241',
+      width: [0, 13, 13, 0],
+      color: '#7f7862',
+      opacity: 0.9,
+      blur: 3,
+      layer: 'front',
+      isMirrored: true
+    }
   ]
 } satisfies FishDrawing

@@ -64,10 +64,10 @@ export default {
   ],
   // A larger white row behind each dusky row draws an outlined edge that shows on a light background.
   finlets: [
-    { side: 'dorsal', span: [696, 936], count: 8, size: 27, color: '#f4f6f8' },
-    { side: 'dorsal', span: [696, 936], count: 8, size: 21, color: '#3e4450' },
-    { side: 'ventral', span: [728, 936], count: 7, size: 26, color: '#f4f6f8' },
-    { side: 'ventral', span: [728, 936], count: 7, size: 20, color: '#4c525e' }
+    { side: 'dorsal', span: [696, 936], count: 8, size: 22, color: '#f4f6f8' },
+    { side: 'dorsal', span: [696, 936], count: 8, size: 17, color: '#3e4450' },
+    { side: 'ventral', span: [728, 936], count: 7, size: 21, color: '#f4f6f8' },
+    { side: 'ventral', span: [728, 936], count: 7, size: 16, color: '#4c525e' }
   ],
   marks: [
     {

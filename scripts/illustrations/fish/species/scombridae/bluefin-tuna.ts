@@ -40,7 +40,7 @@ export default {
       base: '596,0% 678,0%',
       edge: '738,52 696,116 680,166 694,196',
       front: '634,120 682,78',
-      colors: '#443a40 #84523c #9c6440',
+      colors: '#3a3844 #665048 #7c5e48',
       leadingEdge: { color: '#2a2024', width: 2, opacity: 0.6 }
     },
     {

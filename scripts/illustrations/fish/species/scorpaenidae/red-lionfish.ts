@@ -2,17 +2,17 @@ import type { Fin, FishDrawing } from '../../types'
 
 /** `base`, `front`, `edge`, `rear` and band count of each pectoral ray. Separate fins stagger the bands. */
 const PECTORAL_RAYS = [
-  ['368,392 362,400', '414,470', '440,566 436,566', '396,476', 5],
-  ['371,386 365,396', '446,462', '498,568 494,570', '426,472', 6],
-  ['374,380 368,391', '476,450', '558,560 555,563', '458,466', 5],
-  ['377,374 371,386', '502,432', '614,540 611,544', '488,452', 7],
-  ['380,367 374,380', '524,410', '660,508 658,512', '512,432', 6],
-  ['383,360 377,374', '540,386', '692,466 690,470', '532,408', 7],
-  ['386,353 381,367', '548,360', '708,418 707,422', '544,383', 6],
-  ['388,346 384,360', '546,334', '704,366 704,370', '546,357', 7]
+  ['368,392 362,400', '414,470', '440,566 436,566', '396,476'],
+  ['371,386 365,396', '446,462', '498,568 494,570', '426,472'],
+  ['374,380 368,391', '476,450', '558,560 555,563', '458,466'],
+  ['377,374 371,386', '502,432', '614,540 611,544', '488,452'],
+  ['380,367 374,380', '524,410', '660,508 658,512', '512,432'],
+  ['383,360 377,374', '540,386', '692,466 690,470', '532,408'],
+  ['386,353 381,367', '548,360', '708,418 707,422', '544,383'],
+  ['388,346 384,360', '546,334', '704,366 704,370', '546,357']
 ] as const
 
-const pectoralRays = PECTORAL_RAYS.map(([base, front, edge, rear, bandCount]): Fin => ({
+const pectoralRays = PECTORAL_RAYS.map(([base, front, edge, rear]): Fin => ({
   base,
   front,
   edge,
@@ -20,8 +20,9 @@ const pectoralRays = PECTORAL_RAYS.map(([base, front, edge, rear, bandCount]): F
   rays: 2,
   rounding: 2,
   opacity: 1,
-  colors: '#d8b094 #f0e2ce #f6f0e6',
-  bands: { count: bandCount, width: 18, color: '#48200f', opacity: 0.92, blur: 1.4 }
+  colors: '#b87850 #e6ccb0 #f6f0e6',
+  leadingEdge: { color: '#f8f0e2', width: 2.4, opacity: 0.9 },
+  bands: { count: 6, width: 15, color: '#7a3216', opacity: 0.88, blur: 2.2 }
 }))
 
 export default {
@@ -94,7 +95,7 @@ export default {
       edge: '570,350 566,420 512,480 420,508',
       rays: 12,
       opacity: 0.95,
-      colors: '#c8a07c #96684a #b89878'
+      colors: '#8a4a2a #5c2c18 #7c4a30'
     },
     ...pectoralRays
   ],
@@ -154,8 +155,8 @@ export default {
     { kind: 'ridge', points: '232,322 270,330 312,338', width: 5, color: '#c8a080', opacity: 0.5 },
     {
       kind: 'stroke',
-      points: '244,268 234,232 226,204 232,172',
-      width: [7, 10, 15, 2],
+      points: '246,268 234,232 226,204 232,172',
+      width: [15, 9, 12, 2],
       color: '#70301a',
       roughness: 2,
       layer: 'behind'
@@ -172,10 +173,10 @@ export default {
     },
     {
       kind: 'stroke',
-      points: ['166,322 159,310 158,298', '196,388 194,406 199,420', '244,404 245,424 253,438'],
-      width: [6, 12, 3],
-      color: '#c8946c',
-      roughness: 2.6,
+      points: ['168,324 162,314 161,304', '200,390 201,404 207,414', '244,406 248,420 256,430'],
+      width: [10, 6, 1],
+      color: '#a86844',
+      roughness: 1,
       ring: { color: '#6c2c18', width: 0.8 },
       layer: 'behind'
     }

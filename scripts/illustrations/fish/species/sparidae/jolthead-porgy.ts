@@ -106,11 +106,11 @@ export default {
     },
     {
       kind: 'stroke',
-      points: '136,367 164,376 173,390 160,398 136,394',
-      width: [2, 12, 14, 11, 2],
-      color: '#ee7c1c',
-      opacity: 0.82,
-      blur: 2.6,
+      points: '142,376 160,382 169,389 158,392 142,390',
+      width: [0, 8, 10, 7, 0],
+      color: '#dc8434',
+      opacity: 0.68,
+      blur: 2.4,
       layer: 'surface'
     }
   ]

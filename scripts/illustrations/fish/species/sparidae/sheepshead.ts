@@ -18,7 +18,7 @@ export default {
       lips: 11,
       maxilla: 17,
       lipColor: '#b9b6a6',
-      teeth: [{ jaw: 'both', count: 4, length: 8.6, span: [12, 50], isBlunt: true }]
+      teeth: [{ jaw: 'both', count: 5, length: 6.6, span: [10, 50], isBlunt: true }]
     },
     gillCover: '326,204 362,248 384,296 368,356 328,412 268,447',
     preopercle: '302,250 316,320 302,378 240,410',

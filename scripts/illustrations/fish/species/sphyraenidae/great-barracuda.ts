@@ -3,7 +3,7 @@ import type { FishDrawing } from '../../types'
 export default {
   body: {
     dorsal: '62,298 84,287 150,264 240,243 360,231 500,228 650,234 800,251 920,272 980,276 1020,271',
-    ventral: '42,311 62,325 140,346 250,364 400,375 560,376 700,366 830,346 930,330 1020,335',
+    ventral: '42,308 62,324 140,346 250,364 400,375 560,376 700,366 830,346 930,330 1020,335',
     colors: '0:#344a54 16:#5e7c84 34:#a4b8bc 52:#d6dee0 76:#eaeeee 96:#f6f6f2',
     lineColor: '#1c282e',
     sheen: 0.95,
@@ -15,14 +15,14 @@ export default {
     eyes: [{ center: '182,280', radius: 15, iris: '#c8c4a0' }],
     mouth: {
       line: '62,298 116,302 186,319',
-      lowerLine: '42,311 110,321 186,319',
+      lowerLine: '42,308 110,319 186,319',
       lips: 5,
       maxilla: 13,
       teeth: [
-        { jaw: 'upper', count: 3, length: 17, span: [6, 32] },
+        { jaw: 'upper', count: 3, length: 13, span: [8, 32] },
         { jaw: 'upper', count: 6, length: 8, span: [42, 84] },
-        { jaw: 'lower', count: 1, length: 16, span: [6, 6] },
-        { jaw: 'lower', count: 6, length: 13, span: [26, 76] }
+        { jaw: 'lower', count: 1, length: 9, span: [12, 12] },
+        { jaw: 'lower', count: 6, length: 10, span: [27, 76] }
       ]
     },
     gillCover: '276,250 308,272 320,302 300,338 250,363',

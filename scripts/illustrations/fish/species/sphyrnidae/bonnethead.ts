@@ -1,21 +1,22 @@
+import { createHeadInset, createLobeMarks } from '../../hammerhead'
 import type { FishDrawing } from '../../types'
+
+const PALETTE = { skinColor: '#8d8774', lineColor: '#2c2b27' }
 
 export default {
   body: {
-    dorsal: '46,302 100,280 190,266 270,252 380,242 490,243 620,254 750,272 855,286 905,287 945,276',
-    ventral: '46,302 100,324 190,342 270,357 380,368 490,370 620,361 750,342 855,326 905,323 943,331',
+    dorsal: '46,314 54,305 100,294 152,282 208,266 270,253 380,242 490,243 620,254 750,272 855,286 905,287 945,276',
+    ventral: '46,314 54,321 100,331 152,338 208,348 270,358 380,368 490,370 620,361 750,342 855,326 905,323 943,331',
     colors: '0:#716c5c 28:#99937f 62:#bab4a0 100:#cbc7b7',
-    lineColor: '#2c2b27',
+    lineColor: PALETTE.lineColor,
     sheen: 0.32,
     grain: 0.7,
     tailBlend: 40
   },
   head: {
     gillSlits: { first: '238,306 242,323 239,340', last: '292,309 296,321 295,331' },
-    eyes: [
-      { center: '131,231', radius: 7, iris: '#aaa780', aspect: 0.6, pupilSize: 0.66 },
-      { center: '116,382', radius: 7, iris: '#aaa780', aspect: 0.85, pupilSize: 0.66 }
-    ]
+    eyes: [{ center: '104,314', radius: 7.5, iris: '#aaa780', pupilSize: 0.66 }],
+    mouth: { line: '148,338 170,335 194,343', lips: 0 }
   },
   caudal: {
     kind: 'fleshy',
@@ -73,71 +74,12 @@ export default {
       front: '312,374 338,414 360,440',
       rounding: 10,
       colors: '#bab4a0 #99937f #7d7866'
-    },
-    {
-      kind: 'fleshy',
-      base: '214,262 214,346',
-      edge: '171,264 163,253 162,238 148,230 120,230 86,245 58,270 45,302 51,338 73,368 104,384 132,385 150,375 154,356 166,343',
-      front: '192,265',
-      rear: '192,342',
-      rounding: 4,
-      rayStrength: 0,
-      colors: '#99937f #99937f',
-      marks: [
-        {
-          kind: 'shape',
-          points: '20,130! 240,130! 240,470! 20,470!',
-          color: '#99937f',
-          gradient: { colors: '#7d7866 #898371 #99937f #aaa490', axis: '120,200 120,400' }
-        },
-        {
-          kind: 'stroke',
-          points: '135,242 101,268 88,302 93,340 121,372',
-          width: [10, 26, 26, 10],
-          color: '#c8c3b3',
-          opacity: 0.65,
-          blur: 8
-        },
-        {
-          kind: 'stroke',
-          points: '84,300 140,295 210,284',
-          width: [8, 30, 24],
-          color: '#bab4a0',
-          opacity: 0.5,
-          blur: 9
-        },
-        {
-          kind: 'stroke',
-          points: ['162,238 163,257 173,266 206,264', '150,375 155,354 168,343 206,344'],
-          width: [4, 13, 0],
-          color: '#2c2b27',
-          opacity: 0.45,
-          blur: 5
-        },
-        { kind: 'mottling', size: 22, coverage: 0.4, color: '#2c2b27', opacity: 0.07, blur: 4 },
-        { kind: 'spots', count: 150, radius: [0.5, 1], gap: 3, color: '#2c2b27', opacity: 0.2 },
-        {
-          kind: 'stroke',
-          points: '120,230 86,245 58,270 45,302 51,338 73,368 104,384',
-          width: 7,
-          color: '#ecebe0',
-          opacity: 0.55,
-          blur: 2
-        },
-        {
-          kind: 'stroke',
-          points: ['111,238 99,243 86,251', '97,376 85,369 74,360'],
-          width: [3, 2, 0],
-          color: '#2c2b27',
-          opacity: 0.7
-        }
-      ]
     }
   ],
   marks: [
     {
       kind: 'shape',
-      points: '60,90% 180,84% 240,74% 330,72% 440,74% 540,76% 620,74% 720,70% 880,68% 950,84% 950,125%! 36.0,125%!',
+      points: '40,80% 180,74% 240,72% 330,72% 440,74% 540,76% 620,74% 720,70% 880,68% 950,84% 950,125%! 36.0,125%!',
       color: '#f3f2ec',
       blur: 4
     },
@@ -160,7 +102,7 @@ export default {
       blur: 6
     },
     { kind: 'stroke', points: '224,290 266,292 334,304', width: [0, 12, 0], color: '#2c2b27', opacity: 0.12, blur: 5 },
-    { kind: 'shape', points: '40,230! 200,230! 226,300 196,344 150,370! 40,370!', color: '#99937f', blur: 12 },
+    ...createLobeMarks({ ...PALETTE, rearX: 166 }),
     {
       kind: 'spots',
       count: 38,
@@ -171,5 +113,14 @@ export default {
       opacity: 0.75,
       blur: 0.7
     }
-  ]
+  ],
+  inset: createHeadInset({
+    ...PALETTE,
+    frontEdge: '0,300 1,284 10,252 32,220 62,197 88,187 112,187 132,197!',
+    rearEdge: '130,216 138,233 164,239 214,234 290,227',
+    crest: '52,300 66,250 100,206',
+    nostril: '72,198 56,208 42,221',
+    eye: { x: 92, y: 191 },
+    origin: '78,176'
+  })
 } satisfies FishDrawing

@@ -1,11 +1,14 @@
+import { createHeadInset, createLobeMarks } from '../../hammerhead'
 import type { FishDrawing } from '../../types'
+
+const PALETTE = { skinColor: '#7b7665', lineColor: '#252522' }
 
 export default {
   body: {
-    dorsal: '62,300 100,280 190,262 270,246 370,236 480,238 610,250 740,270 840,285 890,286 930,274',
-    ventral: '62,300 100,322 190,346 270,364 370,377 480,379 610,366 740,344 840,327 890,324 928,333',
+    dorsal: '52,314 58,305 100,295 150,284 205,264 270,247 370,236 480,238 610,250 740,270 840,285 890,286 930,274',
+    ventral: '52,314 58,322 100,331 150,339 205,353 270,366 370,377 480,379 610,366 740,344 840,327 890,324 928,333',
     colors: '0:#5e5a4c 28:#85806e 62:#a7a28f 100:#bebaab',
-    lineColor: '#252522',
+    lineColor: PALETTE.lineColor,
     sheen: 0.32,
     iridescence: ['#a89670'],
     grain: 0.7,
@@ -13,10 +16,8 @@ export default {
   },
   head: {
     gillSlits: { first: '236,304 240,325 237,346', last: '294,307 298,323 297,337' },
-    eyes: [
-      { center: '91,188', radius: 7.5, iris: '#aaa780', aspect: 0.6, pupilSize: 0.66 },
-      { center: '67,429', radius: 7.5, iris: '#aaa780', aspect: 0.85, pupilSize: 0.66 }
-    ]
+    eyes: [{ center: '88,314', radius: 7.5, iris: '#aaa780', pupilSize: 0.66 }],
+    mouth: { line: '150,339 172,337 198,346', lips: 0 }
   },
   caudal: {
     kind: 'fleshy',
@@ -74,71 +75,12 @@ export default {
       front: '322,397 359,450 392,483',
       rounding: 4,
       colors: '#a7a28f #85806e #6a6556'
-    },
-    {
-      kind: 'fleshy',
-      base: '208,258 208,350',
-      edge: '159,263 144,247 136,219 132,196 117,189 91,184 77,193 72,212 64,247 59,286 62,300! 56,316 53,360 53,400 52,422 67,435 95,430 111,422 119,394 132,364 151,347',
-      front: '182,262',
-      rear: '182,344',
-      rounding: 4,
-      rayStrength: 0,
-      colors: '#85806e #85806e',
-      marks: [
-        {
-          kind: 'shape',
-          points: '20,130! 240,130! 240,470! 20,470!',
-          color: '#85806e',
-          gradient: { colors: '#6a6556 #757160 #85806e #96917e', axis: '120,200 120,400' }
-        },
-        {
-          kind: 'stroke',
-          points: '104,198 90,300 80,420',
-          width: [10, 26, 26, 10],
-          color: '#b9b5a5',
-          opacity: 0.65,
-          blur: 8
-        },
-        {
-          kind: 'stroke',
-          points: '84,300 140,295 210,284',
-          width: [8, 30, 24],
-          color: '#a7a28f',
-          opacity: 0.5,
-          blur: 9
-        },
-        {
-          kind: 'stroke',
-          points: ['135,191 137,238 153,267 200,262', '111,428 123,372 145,345 200,346'],
-          width: [4, 13, 0],
-          color: '#252522',
-          opacity: 0.45,
-          blur: 5
-        },
-        { kind: 'mottling', size: 22, coverage: 0.4, color: '#252522', opacity: 0.07, blur: 4 },
-        { kind: 'spots', count: 150, radius: [0.5, 1], gap: 3, color: '#252522', opacity: 0.2 },
-        {
-          kind: 'stroke',
-          points: '77,193 72,212 64,247 59,286 62,300! 56,316 53,360 53,400 52,422 67,435 95,430 111,422',
-          width: 7,
-          color: '#ecebe0',
-          opacity: 0.55,
-          blur: 2
-        },
-        {
-          kind: 'stroke',
-          points: ['79,203 75,214 70,228', '58,412 56,400 54,384'],
-          width: [3, 2, 0],
-          color: '#252522',
-          opacity: 0.7
-        }
-      ]
     }
   ],
   marks: [
     {
       kind: 'shape',
-      points: '60,90% 180,84% 240,74% 330,72% 440,74% 540,76% 620,74% 720,70% 880,68% 950,84% 950,125%! 52.0,125%!',
+      points: '40,80% 180,74% 240,72% 330,72% 440,74% 540,76% 620,74% 720,70% 880,68% 950,84% 950,125%! 52.0,125%!',
       color: '#f3f2ec',
       blur: 4
     },
@@ -161,6 +103,15 @@ export default {
       blur: 6
     },
     { kind: 'stroke', points: '222,288 266,290 336,302', width: [0, 12, 0], color: '#252522', opacity: 0.12, blur: 5 },
-    { kind: 'shape', points: '40,230! 200,230! 226,300 196,344 150,370! 40,370!', color: '#85806e', blur: 12 }
-  ]
+    ...createLobeMarks({ ...PALETTE, rearX: 172 })
+  ],
+  inset: createHeadInset({
+    ...PALETTE,
+    frontEdge: '7,300! 1,286 2,252 6,230! 5,196 8,166 15,149! 30,141 52,143 72,151!',
+    rearEdge: '73,180 79,214 96,234 132,239 200,234 290,226',
+    crest: '40,300 36,230 40,160',
+    nostril: '13,162 11,182 10,206',
+    eye: { x: 31, y: 146 },
+    origin: '84,152'
+  })
 } satisfies FishDrawing

@@ -1,21 +1,22 @@
+import { createHeadInset, createLobeMarks } from '../../hammerhead'
 import type { FishDrawing } from '../../types'
+
+const PALETTE = { skinColor: '#747b78', lineColor: '#232627' }
 
 export default {
   body: {
-    dorsal: '50,300 100,280 190,265 270,251 370,241 480,242 610,253 740,271 845,286 895,287 935,275',
-    ventral: '50,300 100,322 190,343 270,359 370,370 480,372 610,362 740,342 845,326 895,323 933,332',
+    dorsal: '50,314 57,305 100,296 152,285 208,267 270,252 370,241 480,242 610,253 740,271 845,286 895,287 935,275',
+    ventral: '50,314 57,322 100,330 152,337 208,349 270,360 370,370 480,372 610,362 740,342 845,326 895,323 933,332',
     colors: '0:#585e5c 28:#7e8582 62:#a3a8a2 100:#bbbeb8',
-    lineColor: '#232627',
+    lineColor: PALETTE.lineColor,
     sheen: 0.32,
     grain: 0.7,
     tailBlend: 40
   },
   head: {
     gillSlits: { first: '240,304 244,323 241,342', last: '296,307 300,321 299,333' },
-    eyes: [
-      { center: '123,189', radius: 7.5, iris: '#aaa780', aspect: 0.6, pupilSize: 0.66 },
-      { center: '101,426', radius: 7.5, iris: '#aaa780', aspect: 0.85, pupilSize: 0.66 }
-    ]
+    eyes: [{ center: '96,314', radius: 7.5, iris: '#aaa780', pupilSize: 0.66 }],
+    mouth: { line: '152,337 176,335 202,343', lips: 0 }
   },
   caudal: {
     kind: 'fleshy',
@@ -76,72 +77,12 @@ export default {
       rounding: 7,
       colors: '#a3a8a2 #7e8582 #636a67',
       tip: { color: '#101316', width: 36, opacity: 0.7, blur: 7 }
-    },
-    {
-      kind: 'fleshy',
-      base: '212,261 212,347',
-      edge: '160,266 148,252 152,226 160,201 147,192 123,186 108,193 100,210! 85,222 74,239 70,256! 58,268 49,287 55,300! 46,315 49,337 59,352! 61,371 69,391 82,404! 85,422 101,432 125,426 141,415 138,388 138,358 153,343',
-      front: '186,265',
-      rear: '186,342',
-      rounding: 4,
-      rayStrength: 0,
-      colors: '#7e8582 #7e8582',
-      marks: [
-        {
-          kind: 'shape',
-          points: '20,130! 240,130! 240,470! 20,470!',
-          color: '#7e8582',
-          gradient: { colors: '#636a67 #6f7573 #7e8582 #909692', axis: '120,200 120,400' }
-        },
-        {
-          kind: 'stroke',
-          points: '134,200 106,247 92,300 94,360 112,416',
-          width: [10, 26, 26, 10],
-          color: '#b5b9b5',
-          opacity: 0.65,
-          blur: 8
-        },
-        {
-          kind: 'stroke',
-          points: '84,300 140,295 210,284',
-          width: [8, 30, 24],
-          color: '#a3a8a2',
-          opacity: 0.5,
-          blur: 9
-        },
-        {
-          kind: 'stroke',
-          points: ['164,199 150,247 160,268 204,264', '143,417 139,364 153,342 204,344'],
-          width: [4, 13, 0],
-          color: '#232627',
-          opacity: 0.45,
-          blur: 5
-        },
-        { kind: 'mottling', size: 22, coverage: 0.4, color: '#232627', opacity: 0.07, blur: 4 },
-        { kind: 'spots', count: 150, radius: [0.5, 1], gap: 3, color: '#232627', opacity: 0.2 },
-        {
-          kind: 'stroke',
-          points:
-            '108,193 100,210! 85,222 74,239 70,256! 58,268 49,287 55,300! 46,315 49,337 59,352! 61,371 69,391 82,404! 85,422 101,432 125,426',
-          width: 7,
-          color: '#ecebe0',
-          opacity: 0.55,
-          blur: 2
-        },
-        {
-          kind: 'stroke',
-          points: ['104,209 95,216 86,224', '86,405 77,397 71,388'],
-          width: [3, 2, 0],
-          color: '#232627',
-          opacity: 0.7
-        }
-      ]
     }
   ],
   marks: [
     {
       kind: 'shape',
-      points: '60,90% 180,84% 240,74% 330,72% 440,74% 540,76% 620,74% 720,70% 880,68% 950,84% 950,125%! 40.0,125%!',
+      points: '40,80% 180,74% 240,72% 330,72% 440,74% 540,76% 620,74% 720,70% 880,68% 950,84% 950,125%! 40.0,125%!',
       color: '#f3f2ec',
       blur: 4
     },
@@ -164,6 +105,15 @@ export default {
       blur: 6
     },
     { kind: 'stroke', points: '226,288 269,290 338,302', width: [0, 12, 0], color: '#232627', opacity: 0.12, blur: 5 },
-    { kind: 'shape', points: '40,230! 200,230! 226,300 196,344 150,370! 40,370!', color: '#7e8582', blur: 12 }
-  ]
+    ...createLobeMarks({ ...PALETTE, rearX: 180 })
+  ],
+  inset: createHeadInset({
+    ...PALETTE,
+    frontEdge: '15,300! 3,286 2,264 18,240! 17,222 27,198 44,181! 45,164 59,150 82,146 110,156!',
+    rearEdge: '102,182 98,212 110,234 142,240 204,234 290,227',
+    crest: '48,300 56,230 78,166',
+    nostril: '48,182 36,196 27,214',
+    eye: { x: 64, y: 153 },
+    origin: '80,156'
+  })
 } satisfies FishDrawing

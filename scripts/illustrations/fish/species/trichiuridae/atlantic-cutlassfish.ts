@@ -3,7 +3,7 @@ import type { FishDrawing } from '../../types'
 export default {
   body: {
     dorsal: '56,283 76,274 128,258 186,238 260,226 370,226 500,248 630,284 750,312 860,320 960,304 1060,280 1162,282',
-    ventral: '42,304 62,311 120,318 190,325 270,325 370,324 490,341 620,370 745,383 860,370 962,333 1060,291 1162,284',
+    ventral: '42,299 62,309 120,318 190,325 270,325 370,324 490,341 620,370 745,383 860,370 962,333 1060,291 1162,284',
     colors: '0:#54708c 14:#90a8bc 34:#ccd6e0 56:#e6eaee 80:#ccd4dc 98:#aab6c4',
     lineColor: '#263442',
     sheen: 1,
@@ -15,13 +15,13 @@ export default {
     eyes: [{ center: '148,271', radius: 15, iris: '#dcd49c' }],
     mouth: {
       line: '56,283 96,282 146,299',
-      lowerLine: '42,304 94,305 146,299',
+      lowerLine: '42,299 94,302 146,299',
       lips: 4,
       maxilla: 9,
       teeth: [
-        { jaw: 'upper', count: 2, length: 20, span: [8, 24] },
-        { jaw: 'lower', count: 1, length: 16, span: [6, 6] },
-        { jaw: 'both', count: 6, length: 8, span: [38, 82] }
+        { jaw: 'upper', count: 2, length: 16, span: [10, 26] },
+        { jaw: 'lower', count: 1, length: 10, span: [13, 13] },
+        { jaw: 'both', count: 6, length: 7, span: [42, 82] }
       ]
     },
     gillCover: '200,246 230,264 246,286 226,308 188,324',
