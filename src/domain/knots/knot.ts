@@ -32,11 +32,12 @@ export type Knot = {
 
 export type KnotGroup = { job: KnotJob; knots: Knot[] }
 
-/** Groups the knots that suit `lineType` by job, and omits empty groups. */
-export function groupKnotsByJob(knots: Knot[], lineType: LineType | 'all'): KnotGroup[] {
-  const suitableKnots = knots.filter(knot => lineType === 'all' || knot.lineTypes.includes(lineType))
+export type LineFilter = LineType | 'all'
 
-  return KNOT_JOBS.map(job => ({ job, knots: suitableKnots.filter(knot => knot.job === job) })).filter(
-    group => group.knots.length > 0
-  )
+export function groupKnotsByJob(knots: Knot[]): KnotGroup[] {
+  return KNOT_JOBS.map(job => ({ job, knots: knots.filter(knot => knot.job === job) }))
+}
+
+export function suitsLine(knot: Knot, lineFilter: LineFilter): boolean {
+  return lineFilter === 'all' || knot.lineTypes.includes(lineFilter)
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react'
+import { useRef, useState, type ReactElement } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { ChipGroup } from '@/components/ChipGroup'
@@ -6,7 +6,7 @@ import { Screen } from '@/components/Screen'
 import { TabHeader } from '@/components/ScreenHeader'
 import { Text } from '@/components/Text'
 import { SPACING } from '@/constants/theme'
-import { groupKnotsByJob, LINE_TYPES, type LineType } from '@/domain/knots/knot'
+import { groupKnotsByJob, LINE_TYPES, suitsLine, type Knot, type LineFilter } from '@/domain/knots/knot'
 
 import { KnotRow } from './components/KnotRow'
 import { getKnots, JOB_LABELS, LINE_TYPE_LABELS } from './knotContent'
@@ -17,21 +17,33 @@ const LINE_OPTIONS = [
 ]
 
 export function KnotListScreen(): ReactElement {
-  const [lineType, setLineType] = useState<LineType | 'all'>('all')
+  const [lineType, setLineType] = useState<LineFilter>('all')
+  const scrollRef = useRef<ScrollView>(null)
+
+  function selectLineType(value: LineFilter): void {
+    setLineType(value)
+    scrollRef.current?.scrollTo({ y: 0, animated: false })
+  }
+
+  // Filtered rows stay mounted, so that a change of filter mounts nothing.
+  function isHidden(knot: Knot): boolean {
+    return !suitsLine(knot, lineType)
+  }
 
   return (
     <Screen>
       <TabHeader title="Knots" />
-      <ChipGroup label="Your line" options={LINE_OPTIONS} value={lineType} onChange={setLineType} />
-      {/* The key returns the list to its top when the filter changes. */}
-      <ScrollView key={lineType} contentContainerStyle={styles.content}>
-        {groupKnotsByJob(getKnots(), lineType).map(({ job, knots }) => (
-          <View key={job} style={styles.group}>
+      <ChipGroup label="Your line" options={LINE_OPTIONS} value={lineType} onChange={selectLineType} />
+      <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+        {groupKnotsByJob(getKnots()).map(({ job, knots }) => (
+          <View key={job} style={[styles.group, knots.every(isHidden) && styles.hidden]}>
             <Text role="heading" variant="section">
               {JOB_LABELS[job]}
             </Text>
             {knots.map(knot => (
-              <KnotRow key={knot.id} knot={knot} />
+              <View key={knot.id} style={isHidden(knot) && styles.hidden}>
+                <KnotRow knot={knot} />
+              </View>
             ))}
           </View>
         ))}
@@ -42,5 +54,6 @@ export function KnotListScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.xl, padding: SPACING.lg, paddingTop: SPACING.sm },
-  group: { gap: SPACING.sm }
+  group: { gap: SPACING.sm },
+  hidden: { display: 'none' }
 })

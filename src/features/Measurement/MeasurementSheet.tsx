@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router'
-import { useState, type ReactElement } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
+import { useRef, useState, type ReactElement } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { ChipGroup } from '@/components/ChipGroup'
 import { Sheet } from '@/components/Sheet'
@@ -17,27 +17,34 @@ const ALL_GUIDES = { value: 'all', label: 'All' }
 export function MeasurementSheet(): ReactElement {
   const query = useLocalSearchParams()
   const [guideId, setGuideId] = useState(ALL_GUIDES.value)
+  const scrollRef = useRef<ScrollView>(null)
   const guides = selectGuides(getMeasureGuides(), query)
   const options = [ALL_GUIDES, ...guides.map(guide => ({ value: guide.id, label: guide.shortTitle }))]
 
+  function selectGuide(id: string): void {
+    setGuideId(id)
+    scrollRef.current?.scrollTo({ y: 0, animated: false })
+  }
+
   return (
     <Sheet title="Measurement">
-      <ChipGroup label="Kind of measurement" options={options} value={guideId} onChange={setGuideId} />
-      {/* The key returns the list to its top when the filter changes. */}
-      <ScrollView key={guideId} tabIndex={0} contentContainerStyle={styles.content}>
+      <ChipGroup label="Kind of measurement" options={options} value={guideId} onChange={selectGuide} />
+      <ScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={styles.content}>
         <Text variant="secondary" color="textSecondary">
           {REFERENCE_NOTICE}
         </Text>
-        {guides
-          .filter(guide => guideId === ALL_GUIDES.value || guide.id === guideId)
-          .map(guide => (
-            <GuideSection key={guide.id} guide={guide} isUsedByScale={matchesLengthType(guide, query)} />
-          ))}
+        {/* Filtered guides stay mounted, so that a change of filter mounts nothing. */}
+        {guides.map(guide => (
+          <View key={guide.id} style={![ALL_GUIDES.value, guide.id].includes(guideId) && styles.hidden}>
+            <GuideSection guide={guide} isUsedByScale={matchesLengthType(guide, query)} />
+          </View>
+        ))}
       </ScrollView>
     </Sheet>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs }
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  hidden: { display: 'none' }
 })

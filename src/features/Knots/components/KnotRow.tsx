@@ -29,12 +29,7 @@ export function KnotRow({ knot }: { knot: Knot }): ReactElement {
     >
       <View style={[styles.picture, !isLargeText && styles.sidePicture]}>
         <Backdrop />
-        <Image
-          source={source}
-          contentFit={isLargeText ? 'cover' : 'contain'}
-          accessibilityLabel=""
-          style={{ aspectRatio: isLargeText ? 1.7 : aspectRatio }}
-        />
+        <Image source={source} contentFit="contain" accessibilityLabel="" style={{ aspectRatio }} />
       </View>
       <View style={[styles.details, !isLargeText && styles.fill]}>
         <View style={styles.titleRow}>
