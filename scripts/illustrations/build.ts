@@ -1,13 +1,22 @@
 import { parseArgs } from 'node:util'
 
+import { buildBrand } from './brand/buildBrand'
 import { buildFish } from './fish/buildFish'
 import { listFishIds } from './fish/catalog'
 import { writeContactSheet } from './fish/contactSheet'
+import { buildKnotIllustrations } from './knots/buildKnotIllustrations'
+import { buildMeasurementIllustrations } from './measurement/buildMeasurementIllustrations'
 
 /** An id on the command line selects the builder that lists it. `build` receives the selected ids. */
 type Builder = { ids: string[]; build: (ids: string[]) => Promise<unknown> }
 
-const BUILDERS: Builder[] = [{ ids: listFishIds(), build: buildFish }]
+const BUILDERS: Builder[] = [
+  { ids: listFishIds(), build: buildFish },
+  // The diagrams embed the rendered fish, so they follow them.
+  { ids: ['measurement'], build: buildMeasurementIllustrations },
+  { ids: ['knots'], build: buildKnotIllustrations },
+  { ids: ['brand'], build: buildBrand }
+]
 
 async function buildIllustrations(): Promise<void> {
   const { values, positionals } = parseArgs({
