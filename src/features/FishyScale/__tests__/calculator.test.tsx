@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library'
-import { Dimensions, Modal } from 'react-native'
+import { Modal } from 'react-native'
 import { State } from 'react-native-gesture-handler'
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils'
 
@@ -29,9 +29,6 @@ async function tapLength(offsetY) {
   act(() => fireGestureHandler(getByGestureTestId('length-tap'), [{ y: WHEEL_HEIGHTS[5] / 2 + offsetY }]))
   await advanceTime(300)
 }
-
-// Jest's default window has a font scale of 2, which selects the compact layout.
-beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } }))
 
 describe('the wheels', () => {
   let services

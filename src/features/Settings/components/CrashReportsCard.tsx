@@ -20,6 +20,7 @@ export function CrashReportsCard(): ReactElement {
         </Text>
       </View>
       <Switch
+        accessible
         aria-label="Allow crash reports"
         hitSlop={SPACING.md}
         thumbColor={colors.onHeader}
