@@ -29,7 +29,7 @@ function PlacesScreen({ typeId }: { typeId: PlaceTypeId }): ReactElement {
       items={places}
       notice={
         typeId === 'bait_tackle' && (
-          <Notice tone="info" icon={Info} message="This list is incomplete. Ask at a marina, too." />
+          <Notice tone="info" icon={Info} message="This list is incomplete. Ask locally too." />
         )
       }
     />

@@ -29,12 +29,17 @@ function listCandidateBoxes(name: string, anchor: Rectangle): Rectangle[] {
 }
 
 /**
- * Labels `towns`, in their order of priority, wherever a name fits inside `frame` and clear of `markers`. A town under
+ * Labels `towns`, in their order of priority, wherever a name fits inside `frame` and clear of the boxes. A town under
  * a marker is named beside that marker. Everything is in screen points.
  */
-export function layOutTownLabels(towns: Town[], frame: Rectangle, markers: Rectangle[]): TownLabel[] {
+export function layOutTownLabels(
+  towns: Town[],
+  frame: Rectangle,
+  markers: Rectangle[],
+  obstacles: Rectangle[] = []
+): TownLabel[] {
   const labels: TownLabel[] = []
-  const occupiedBoxes = [...markers]
+  const occupiedBoxes = [...markers, ...obstacles]
 
   for (const town of towns) {
     if (!containsPoint(frame, town)) continue

@@ -29,8 +29,16 @@ const MIN_RING_RADIUS = 36
 
 const RING_LABEL_SIZE = { width: 48, height: 18 }
 
-// Names stay below the chart's caption.
+// Names stay below the chart's caption and clear of its zoom buttons.
 const CAPTION_HEIGHT = 40
+const ZOOM_BUTTONS_SIZE = { width: 64, height: 120 }
+
+// The table starts with the cities, then the ports. A wide view names only those.
+function getTownCount(scale: number): number {
+  if (scale < 0.05) return 14
+
+  return scale < 0.14 ? 48 : Infinity
+}
 
 /** The foot of the ring, or else its top, if no marker covers it. */
 function findRingLabelBox({ x, y }: Point, radius: number, markerBoxes: Rectangle[]): Rectangle | undefined {
@@ -75,7 +83,8 @@ export function ChartLayer({ area, scale, clusters, userPosition, radiusMi }: Ch
 
   const towns = layOutTownLabels(
     getChartData()
-      .towns.filter(town => containsPoint(area, town))
+      .towns.slice(0, getTownCount(scale))
+      .filter(town => containsPoint(area, town))
       .map(town => ({ name: town.name, ...convertToLayer(town) })),
     {
       x: DRAWN_MARGIN,
@@ -83,7 +92,10 @@ export function ChartLayer({ area, scale, clusters, userPosition, radiusMi }: Ch
       width: size.width - 2 * DRAWN_MARGIN,
       height: size.height - DRAWN_MARGIN - CAPTION_HEIGHT
     },
-    markerBoxes.concat(rings.flatMap(ring => ring.labelBox ?? []))
+    markerBoxes,
+    rings
+      .flatMap(ring => ring.labelBox ?? [])
+      .concat({ ...ZOOM_BUTTONS_SIZE, x: size.width - DRAWN_MARGIN - ZOOM_BUTTONS_SIZE.width, y: DRAWN_MARGIN })
   )
 
   const transform = [

@@ -64,7 +64,7 @@ export function ItemCard({ item, position, onClose }: ItemCardProps): ReactEleme
         {!isPlace(item) && (
           <View>
             {[formatDecimalDegrees(item), formatDegreesMinutes(item)].map(text => (
-              <Text key={text} variant="bodyStrong" isTabular selectable>
+              <Text key={text} variant="bodyStrong" maxScale={1.5} isTabular selectable>
                 {text}
               </Text>
             ))}

@@ -13,7 +13,7 @@ export function LocationNotice({ status }: { status: LocationState['status'] }):
 
   if (status === 'checking' || status === 'located') return null
   if (status === 'searching') {
-    return <Notice tone="info" icon={Satellite} message="Waiting for GPS. It is quickest under open sky." />
+    return <Notice tone="info" icon={Satellite} message="Waiting for GPS. Open sky helps." />
   }
 
   const { message, label, openSettings } =

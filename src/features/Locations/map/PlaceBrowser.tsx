@@ -4,7 +4,7 @@ import List from 'lucide-react-native/icons/list'
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import MapIcon from 'lucide-react-native/icons/map'
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Button } from '@/components/Button'
@@ -49,6 +49,9 @@ type PlaceBrowserProps = {
 // The share of the map that a card may cover before its text scrolls.
 const MAX_CARD_SHARE = '72%'
 
+// Below this height a card, the footer and the selected pin do not all fit.
+const SHORT_SCREEN_HEIGHT = 700
+
 /** The map and the list of one kind of place. */
 export function PlaceBrowser({
   title,
@@ -63,6 +66,7 @@ export function PlaceBrowser({
   const { StreetMap } = useServices()
   const { units } = useSettings()
   const insets = useSafeAreaInsets()
+  const windowHeight = useWindowDimensions().height
   const isOffline = useIsOffline()
   const locationState = useUserLocation()
   const position = locationState.status === 'located' ? locationState.fix : null
@@ -78,7 +82,8 @@ export function PlaceBrowser({
   const canShowStreetMap = StreetMap !== null && !isOffline
   const PlaceMap = canShowStreetMap && !prefersChart ? StreetMap : OfflineChart
   const radiusMi = position && range !== 'all' ? range : null
-  const homeBarHeight = footer ? 0 : insets.bottom
+  const isFooterShown = footer !== undefined && !(selectedItem && windowHeight < SHORT_SCREEN_HEIGHT)
+  const homeBarHeight = isFooterShown ? 0 : insets.bottom
   const [nearestItem] = visibleItems
   const rangeOptions: { value: SearchRange; label: string }[] = [
     ...RADIUS_OPTIONS_MI.map(value => ({ value, label: formatRadius(value, units) })),
@@ -194,7 +199,7 @@ export function PlaceBrowser({
           )}
         </View>
       </View>
-      {footer}
+      {isFooterShown && footer}
     </Screen>
   )
 }

@@ -115,9 +115,7 @@ export function PositionFields({ form, shouldPrefill }: { form: SpotFormApi; sho
           tone="warning"
           icon={TriangleAlert}
           message={
-            position.lng > 0
-              ? 'That is far from the Gulf, where longitudes are west (minus).'
-              : 'That is far from the Gulf. Check the numbers.'
+            position.lng > 0 ? 'Gulf longitudes are west (minus).' : 'That is far from the Gulf. Check the numbers.'
           }
           action={
             isNearGulf({ ...position, lng: -position.lng }) && (
