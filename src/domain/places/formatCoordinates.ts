@@ -28,7 +28,7 @@ export function formatDegreesMinutes({ lat, lng }: Coordinates): string {
   return `${formatAxisMinutes(lat, 'NS')}, ${formatAxisMinutes(lng, 'EW')}`
 }
 
-export function formatDistance(distanceMi: number, units: UnitSystem): string {
+function formatDistance(distanceMi: number, units: UnitSystem): string {
   const distance = units === 'metric' ? distanceMi * KILOMETERS_PER_MILE : distanceMi
 
   return `${distance.toFixed(distance < 9.95 ? 1 : 0)} ${units === 'metric' ? 'km' : 'mi'}`

@@ -4,7 +4,7 @@ import { parseCoordinate, type Axis } from '../places/parseCoordinate'
 
 export const SPOT_TYPES = ['fishing', 'ramp', 'shop', 'other'] as const
 
-export const MAX_SPOT_NAME_LENGTH = 60
+const MAX_SPOT_NAME_LENGTH = 60
 
 export const MAX_SPOT_NOTE_LENGTH = 500
 
