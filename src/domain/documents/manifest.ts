@@ -32,15 +32,21 @@ export const publishedDocumentSchema = z.object({
   speciesPages: z.record(z.string(), z.int().positive()).optional()
 })
 
+const supportedEntrySchema = publishedDocumentSchema.pick({ jurisdictionId: true, kind: true, origin: true })
+
+// An entry meant for a later release is skipped. Rejecting the manifest would end updates for every installed build.
+const supportedEntriesSchema = z
+  .array(z.looseObject({ jurisdictionId: z.string(), kind: z.string(), origin: z.string() }))
+  .transform((entries): unknown[] => entries.filter(entry => supportedEntrySchema.safeParse(entry).success))
+
+const documentsSchema = z
+  .array(publishedDocumentSchema)
+  .min(1)
+  .refine(documents => new Set(documents.map(({ id }) => id)).size === documents.length, 'Document ids must be unique')
+
 export const manifestSchema = z.object({
   contentVersion: counterSchema,
-  documents: z
-    .array(publishedDocumentSchema)
-    .min(1)
-    .refine(
-      documents => new Set(documents.map(({ id }) => id)).size === documents.length,
-      'Document ids must be unique'
-    ),
+  documents: supportedEntriesSchema.pipe(documentsSchema),
   speciesVersion: counterSchema,
   speciesUrl: z.string().min(1),
   placesVersion: counterSchema,

@@ -14,6 +14,11 @@ function createPendingDownload(edition: PublishedDocument, createId: CreateId): 
   return { edition, fileName: `${edition.id}-${edition.version}-${createId()}.pdf`, resumeData: null }
 }
 
+// Saved documents are keyed by id, so downloading such an edition would replace another jurisdiction's file.
+function hasIdConflict({ savedDocuments }: LibraryRecords, { id, jurisdictionId }: PublishedDocument): boolean {
+  return savedDocuments.some(({ edition }) => edition.id === id && edition.jurisdictionId !== jurisdictionId)
+}
+
 /** Queues the published documents of selected jurisdictions that match `isRequested` and are not queued yet. */
 export function queueDocuments(
   records: LibraryRecords,
@@ -22,7 +27,7 @@ export function queueDocuments(
 ): LibraryRecords {
   const addedDownloads = getPublishedDocuments(records)
     .filter(edition => records.selectedIds.includes(edition.jurisdictionId) && isRequested(edition))
-    .filter(edition => !findByDocumentId(records.pendingDownloads, edition.id))
+    .filter(edition => !findByDocumentId(records.pendingDownloads, edition.id) && !hasIdConflict(records, edition))
     .map(edition => createPendingDownload(edition, createId))
 
   return { ...records, pendingDownloads: [...records.pendingDownloads, ...addedDownloads] }
