@@ -31,7 +31,7 @@ export function StorageCard(): ReactElement {
     <Card style={styles.card}>
       <View accessible>
         <View style={styles.row}>
-          <Text variant="bodyStrong">Storage used</Text>
+          <Text variant="heading">Storage used</Text>
           <Text isTabular testID="storage-used" variant="section">
             {formatBytes(usedBytes)}
           </Text>
