@@ -66,13 +66,16 @@ export async function publishUpdate(page: Page, documentId: string): Promise<voi
     sha256: computeSha256(body)
   }
 
-  await page.route(`**/${remoteUrl}`, route => route.fulfill({ body, headers: CORS_HEADERS }))
+  await page.route(`**/${remoteUrl}`, route => {
+    const offset = Number(/\d+/.exec(route.request().headers().range ?? '0')?.[0])
+    return route.fulfill({ status: offset > 0 ? 206 : 200, body: body.subarray(offset), headers: CORS_HEADERS })
+  })
   await publishDocuments(page, documents =>
     documents.map(edition => (edition.id === documentId ? { ...edition, ...changes } : edition))
   )
 }
 
-/** Deletes the preview's PDFs behind the app's back. */
+/** Deletes the preview's PDFs without changing the app's records. */
 export async function deleteStoredFiles(page: Page): Promise<void> {
   await page.evaluate(
     () =>

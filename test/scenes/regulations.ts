@@ -34,7 +34,14 @@ async function findUpdate(page: Page): Promise<void> {
   await page.getByText('Update available').waitFor()
 }
 
-async function relaunchMuchLater(page: Page, path: string): Promise<void> {
+async function failUpdate(page: Page): Promise<void> {
+  await findUpdate(page)
+  await setControls(page, { connection: 'dropped' })
+  await page.getByRole('button', { name: 'Update Florida' }).click()
+  await page.getByText('Failed: connection lost').waitFor()
+}
+
+async function relaunchWhenStale(page: Page, path: string): Promise<void> {
   await page.clock.setSystemTime(Date.now() + FORTY_DAYS_MS)
   await openApp(page, path, { airplane: 'on' })
   await page
@@ -75,6 +82,7 @@ export const scenes: Scene[] = [
       .waitFor()
   }),
   createFloridaScene('regulations-update', findUpdate),
+  createFloridaScene('regulations-update-failed', failUpdate),
   createFloridaScene('regulations-remove', page => toggleJurisdiction(page, 'FL')),
   createFloridaScene('regulations-damaged', async page => {
     await deleteStoredFiles(page)
@@ -91,9 +99,14 @@ export const scenes: Scene[] = [
     await openApp(page, '/', { airplane: 'on' })
     await page.getByText('Florida and Federal ready offline').waitFor()
   }),
+  createFloridaScene('regulations-home-update', async page => {
+    await findUpdate(page)
+    await openApp(page, '/')
+    await page.getByText('New edition for Florida.').waitFor()
+  }),
   createFloridaScene('regulations-home-stale', async page => {
     await findUpdate(page)
-    await relaunchMuchLater(page, '/')
+    await relaunchWhenStale(page, '/')
   }),
   createFloridaScene('regulations-species-limits', async page => {
     await downloadJurisdiction(page, 'TX')
@@ -119,8 +132,18 @@ export const scenes: Scene[] = [
   }),
   createFloridaScene('document-stale', async page => {
     await findUpdate(page)
-    await relaunchMuchLater(page, '/documents/fl-regulations')
+    await relaunchWhenStale(page, '/documents/fl-regulations')
     await page.getByTestId('pdf-page-1').locator('canvas').waitFor()
+  }),
+  createFloridaScene('document-updating', async page => {
+    await findUpdate(page)
+    await openFloridaRegulations(page)
+    await setControls(page, { connection: 'slow' })
+    await page.getByRole('button', { name: 'Update', exact: true }).click()
+    await page
+      .getByText(/Downloading [1-9]\d%/)
+      .last()
+      .waitFor()
   }),
   createFloridaScene('document-damaged', async page => {
     await deleteStoredFiles(page)

@@ -59,6 +59,14 @@ export function createDocumentLibrary(dependencies: LibraryDependencies): Docume
     for (const saved of store.getState().records.savedDocuments) await verifyDocument(saved)
   }
 
+  // A transient read error also marks a file as damaged, and must not lead to its deletion.
+  async function reverifyDamagedDocuments(): Promise<void> {
+    const { records, damagedFileNames } = store.getState()
+    for (const saved of records.savedDocuments) {
+      if (damagedFileNames.includes(saved.fileName)) await verifyDocument(saved)
+    }
+  }
+
   function loadLibrary(): void {
     // Damage is found at launch, while the user may still have a connection to repair it.
     store.loadRecords().then(verifySavedDocuments, () => {})
@@ -115,6 +123,9 @@ export function createDocumentLibrary(dependencies: LibraryDependencies): Docume
     clearDownloads: () => store.changeRecords(records => removeJurisdictions(records, JURISDICTION_IDS)),
 
     async refreshJurisdiction(id) {
+      // Before queueing, so that only a repeated request is forced: a new one waits while there is no connection.
+      queue.retryDownloads(({ edition }) => edition.jurisdictionId === id)
+      await reverifyDamagedDocuments()
       await store.changeRecords(records =>
         queueDocuments(
           removeUnrecoverableDocuments(records, id, store.getState().damagedFileNames),
@@ -122,13 +133,12 @@ export function createDocumentLibrary(dependencies: LibraryDependencies): Docume
           createId
         )
       )
-      queue.retryDownloads(({ edition }) => edition.jurisdictionId === id)
       fetchMissingManifest()
     },
 
     async redownloadDocument(documentId) {
-      await store.changeRecords(records => queueDocuments(records, edition => edition.id === documentId, createId))
       queue.retryDownloads(({ edition }) => edition.id === documentId)
+      await store.changeRecords(records => queueDocuments(records, edition => edition.id === documentId, createId))
     }
   }
 }

@@ -52,8 +52,9 @@ export function createDownloadQueue(dependencies: QueueDependencies): DownloadQu
     }))
 
     activeDownload = null
-    store.setState(({ failures }) => ({
+    store.setState(({ failures, bytesWritten, records }) => ({
       activeFileName: null,
+      bytesWritten: records.pendingDownloads.length > 0 ? bytesWritten : {},
       failures: failure ? { ...failures, [fileName]: failure } : failures
     }))
     if (failure?.reason === 'server' || failure?.reason === 'verification') onEditionMismatch()

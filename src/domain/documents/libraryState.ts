@@ -27,7 +27,7 @@ export type LibraryState = {
   /** Saved files that failed their last verification. */
   damagedFileNames: string[]
   activeFileName: string | null
-  /** Progress by file name. */
+  /** Progress by file name. A completed file keeps its entry until the queue is empty. */
   bytesWritten: Record<string, number>
   usedBytes: number
   isOffline: boolean

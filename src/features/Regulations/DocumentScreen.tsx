@@ -7,7 +7,7 @@ import { MessageView } from '@/components/MessageView'
 import { Screen } from '@/components/Screen'
 import { StackHeader } from '@/components/ScreenHeader'
 import { useLibrarySnapshot } from '@/contexts/documents'
-import { parsePageNumber } from '@/domain/documents/pageNumbers'
+import { findCorrespondingPage, parsePageNumber } from '@/domain/documents/pageNumbers'
 import { findDocumentSummary } from '@/domain/documents/summarizeLibrary'
 
 import { DocumentReader } from './components/DocumentReader'
@@ -18,12 +18,13 @@ export function DocumentScreen(): ReactElement {
   const router = useRouter()
   const { id, page = '' } = useLocalSearchParams<{ id: string; page?: string }>()
   const summary = findDocumentSummary(useLibrarySnapshot(), id)
-  const savedSha256 = summary?.saved?.edition.sha256
+  const savedEdition = summary?.saved?.edition
 
   // `page` refers to the edition that was saved when the screen opened. An update renumbers the pages.
-  const [openedSha256, setOpenedSha256] = useState(savedSha256)
-  if (!openedSha256 && savedSha256) setOpenedSha256(savedSha256)
-  const requestedPage = savedSha256 === openedSha256 ? (parsePageNumber(page) ?? 1) : 1
+  const [openedEdition, setOpenedEdition] = useState(savedEdition)
+  if (!openedEdition && savedEdition) setOpenedEdition(savedEdition)
+  const requestedPage =
+    openedEdition && savedEdition ? findCorrespondingPage(openedEdition, savedEdition, parsePageNumber(page) ?? 1) : 1
 
   return (
     <Screen>

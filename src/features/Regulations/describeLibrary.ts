@@ -15,10 +15,10 @@ export function describeLibrary(summaries: JurisdictionSummary[]): string {
     summaries.find(({ status }) => statuses.includes(status))
 
   const downloading = findByStatus('downloading') ?? findByStatus('queued')
-  if (downloading) return `Downloading ${getShortName(downloading.id)}…`
+  if (downloading) return `${downloading.hasUpdate ? 'Updating' : 'Downloading'} ${getShortName(downloading.id)}…`
 
   const failed = findByStatus('failed')
-  if (failed) return `${getShortName(failed.id)} didn’t finish downloading`
+  if (failed) return `${getShortName(failed.id)} didn’t finish ${failed.hasUpdate ? 'updating' : 'downloading'}`
 
   const damaged = findByStatus('damaged')
   if (damaged) return `${getShortName(damaged.id)} needs a new download`

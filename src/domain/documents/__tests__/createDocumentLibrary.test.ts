@@ -89,6 +89,19 @@ it('attempts a Retry even when the system reports no connection', async () => {
   expect(getFlorida().status).toBe('ready')
 })
 
+it('holds an update requested offline until the connection returns', async () => {
+  await installFlorida()
+  phone.contentClient.manifest = createManifest(2)
+  await app.checkForUpdates()
+  app.connectivity.setOffline(true)
+  await app.refreshJurisdiction('FL')
+  expect(getFlorida().status).toBe('waiting')
+
+  app.connectivity.setOffline(false)
+  await completeTransfers(phone.downloadTransport)
+  expect(getFlorida().status).toBe('ready')
+})
+
 it('stops a response that exceeds the published size', async () => {
   await startFlorida()
   getTransfer().request.onProgress(10_001)
@@ -159,7 +172,7 @@ it('deletes no file when the database cannot be read at launch', async () => {
   expect(phone.documentFiles.contents.size).toBe(2)
 })
 
-it('lets go of a damaged document that is no longer published, on Re-download', async () => {
+it('deletes a damaged document that is no longer published, on Re-download', async () => {
   await installFlorida()
   phone.contentClient.manifest = createManifest(2, [createEdition('FL', 'records')])
   phone.documentFiles.contents.delete(app.getDocument('fl-regulations').saved.fileName)
@@ -169,4 +182,16 @@ it('lets go of a damaged document that is no longer published, on Re-download', 
 
   await app.refreshJurisdiction('FL')
   expect(getFlorida().status).toBe('ready')
+})
+
+it('keeps an unpublished document that failed verification through a transient read error', async () => {
+  await installFlorida()
+  phone.contentClient.manifest = createManifest(2, [createEdition('FL', 'records')])
+  jest.spyOn(phone.documentFiles, 'computeSha256').mockRejectedValueOnce(new Error('too many open files'))
+  app = await launchLibrary(phone)
+  await flushPromises()
+  expect(getFlorida().status).toBe('damaged')
+
+  await app.refreshJurisdiction('FL')
+  expect(app.getDocument('fl-regulations').status).toBe('ready')
 })

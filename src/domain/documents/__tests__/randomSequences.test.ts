@@ -117,6 +117,7 @@ async function runSequence(actions, totals) {
   // Once the faults end, every selected jurisdiction becomes ready and only its files remain.
   await flushPromises()
   disk.setFreeBytes(1e9)
+  app.connectivity.setOffline(false)
   await app.checkForUpdates()
   await completeTransfers(transport)
   const { selectedIds } = app.store.getState().records

@@ -112,16 +112,19 @@ it('offers Re-download when the native view fails on a verified file', async () 
   expect(services.documentFiles.contents.has('fl-regulations-r1.pdf')).toBe(true)
 })
 
-it('shows the old edition throughout an update, and the new one from its first page', async () => {
+it('shows the old edition throughout an update, and then the same species in the new one', async () => {
   const services = await renderViewer({ query: '?page=3', changePhone: publishManifest(createManifest(2)) })
-  expect(screen.getByText('An update is waiting.')).toBeOnTheScreen()
+  expect(screen.getByText(/^A new edition is out/)).toBeOnTheScreen()
   await pressControl('Update')
+  services.downloadTransport.findRunningTransfer().sendShare(0.4)
+  await advanceTime(200)
+  expect(screen.getByText('Downloading 40%')).toBeOnTheScreen()
   expect(screen.getByText('Page 3 / 12')).toBeOnTheScreen()
 
   await finishDownloads(services)
   await advanceTime(100)
   expect(screen.getByText('Tailspot summary · Jul 2, 2026 edition')).toBeOnTheScreen()
-  expect(screen.getByText('Page 1 / 12')).toBeOnTheScreen()
+  expect(screen.getByText('Page 4 / 12')).toBeOnTheScreen()
 })
 
 it('warns when no check has succeeded for over 30 days', async () => {

@@ -100,6 +100,26 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen()
 })
 
+it('gives the date and size of a new edition, and counts its percentage from 0', async () => {
+  const services = await renderList()
+  await pressControl('Florida', 'checkbox')
+  await finishDownloads(services)
+  await checkAgainst(services, createManifest(2))
+  expect(screen.getByText('New edition: Jul 2, 2026 · 10 KB')).toBeOnTheScreen()
+
+  await pressControl('Update Florida')
+  expect(screen.getByText('Downloading 0%')).toBeOnTheScreen()
+})
+
+it('keeps the percentage of a completed file while the next one downloads', async () => {
+  const services = await renderList()
+  await pressControl('Florida', 'checkbox')
+  services.downloadTransport.findRunningTransfer().complete()
+  await advanceTime(200)
+
+  expect(screen.getByText('Downloading 50%')).toBeOnTheScreen()
+})
+
 it('keeps the document rows during an update and after its failure', async () => {
   const services = await renderList({ savedIds: ['FL'] })
   await checkAgainst(services, createManifest(2))
@@ -109,6 +129,7 @@ it('keeps the document rows during an update and after its failure', async () =>
   services.downloadTransport.findRunningTransfer().fail(500)
   await advanceTime(100)
   expect(screen.getByText('Failed: server problem')).toBeOnTheScreen()
+  expect(screen.getByText('Your older edition still opens.')).toBeOnTheScreen()
   expect(screen.getAllByText('Tailspot summary · Jul 1, 2026')).toHaveLength(2)
 })
 

@@ -1,9 +1,9 @@
 import { act, renderRouter, screen } from 'expo-router/testing-library'
 
 import { ServicesContext } from '@/contexts/services'
-import { createScreenServices, pressControl } from '@test/documents/screenHarness'
+import { createScreenServices, finishDownloads, pressControl } from '@test/documents/screenHarness'
 import { createEdition, createManifest } from '@test/documents/testEditions'
-import { advanceTime } from '@test/renderApp'
+import { advanceTime, renderApp } from '@test/renderApp'
 
 import { RegulationsCard } from '../components/RegulationsCard'
 import { SpeciesLimits } from '../components/SpeciesLimits'
@@ -51,7 +51,29 @@ describe('RegulationsCard', () => {
   it('says that an update is waiting', async () => {
     await renderCard(<RegulationsCard />, { savedIds: ['FL'] }, createManifest(2))
 
-    expect(screen.getByText('An update is waiting for Florida.')).toBeOnTheScreen()
+    expect(screen.getByText('New edition for Florida.')).toBeOnTheScreen()
+  })
+
+  it('updates every outdated jurisdiction with one press', async () => {
+    const services = await createScreenServices({ savedIds: ['FL', 'FED'] })
+    services.contentClient.manifest = createManifest(2)
+    await renderApp('/', services)
+    await pressControl('Update')
+    await finishDownloads(services)
+
+    expect(screen).toHavePathname('/regulations')
+    expect(services.downloadTransport.transfers.map(({ request }) => request.url)).toEqual([
+      'https://content.test/fl-regulations-r2.pdf',
+      'https://content.test/fed-regulations-r2.pdf'
+    ])
+  })
+
+  it('says so when an update cannot be queued', async () => {
+    const { database } = await renderCard(<RegulationsCard />, { savedIds: ['FL'] }, createManifest(2))
+    jest.spyOn(database, 'runTransaction').mockRejectedValue(new Error('disk I/O error'))
+    await pressControl('Update')
+
+    expect(screen.getByText(/That change couldn’t be saved/)).toBeOnTheScreen()
   })
 
   it('gives the date of a check that is over 30 days old', async () => {

@@ -11,9 +11,10 @@ import { createStylesHook, useColors } from '@/hooks/useTheme'
 
 import { formatBytes, formatDate, getShortName, ORIGIN_LABELS } from '../documentText'
 
-function getWarning({ isDamaged, published }: DocumentSummary): string | null {
+function getWarning({ isDamaged, published, hasUpdate }: DocumentSummary): string | null {
   if (isDamaged) return 'This file won’t open'
-  return published ? null : 'No longer published'
+  if (!published) return 'No longer published'
+  return hasUpdate ? `New edition: ${formatDate(published.editionDate)} · ${formatBytes(published.sizeBytes)}` : null
 }
 
 export function DocumentRow({ summary }: { summary: DocumentSummary }): ReactElement {

@@ -1,20 +1,22 @@
 import Archive from 'lucide-react-native/icons/archive'
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down'
 import type { ReactElement } from 'react'
-import type { StyleProp, ViewStyle } from 'react-native'
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 
 import { Button } from '@/components/Button'
 import { Notice } from '@/components/Notice'
+import { SPACING } from '@/constants/theme'
 import { useDocumentLibrary } from '@/contexts/documents'
-import type { DocumentSummary, DownloadStatus } from '@/domain/documents/summarizeLibrary'
+import { isInProgress, type DocumentSummary, type DownloadStatus } from '@/domain/documents/summarizeLibrary'
 
-import { getFailureAdvice } from '../documentText'
+import { getDocumentName, getFailureAdvice } from '../documentText'
 import { useLibraryCommand } from '../hooks/useLibraryCommand'
+import { DownloadProgress } from './DownloadProgress'
 
 const UPDATE_MESSAGES: Partial<Record<DownloadStatus, string>> = {
-  updateAvailable: 'An update is waiting.',
-  waiting: 'An update is waiting for a connection.',
-  failed: 'The update didn’t download.'
+  updateAvailable: 'A new edition is out. This one is out of date.',
+  waiting: 'The new edition is waiting for a connection.',
+  failed: 'The new edition didn’t download. This is the older one.'
 }
 
 type EditionNoticeProps = { summary: DocumentSummary; style: StyleProp<ViewStyle> }
@@ -32,20 +34,39 @@ export function EditionNotice({ summary, style }: EditionNoticeProps): ReactElem
   if (!hasUpdate) return null
 
   return (
-    <Notice
-      tone="warning"
-      icon={CircleArrowDown}
-      message={[UPDATE_MESSAGES[status] ?? 'Downloading the update…', getFailureAdvice(summary)].join(' ').trim()}
-      action={
-        (status === 'updateAvailable' || status === 'failed') && (
-          <Button
-            variant="link"
-            label={status === 'failed' ? 'Retry' : 'Update'}
-            onPress={() => runCommand(() => library.refreshJurisdiction(edition.jurisdictionId))}
+    <>
+      <Notice
+        tone="warning"
+        icon={CircleArrowDown}
+        message={[
+          UPDATE_MESSAGES[status] ?? 'This is the older edition, until the new one arrives.',
+          getFailureAdvice(summary)
+        ]
+          .join(' ')
+          .trim()}
+        action={
+          (status === 'updateAvailable' || status === 'failed') && (
+            <Button
+              variant="link"
+              label={status === 'failed' ? 'Retry' : 'Update'}
+              onPress={() => runCommand(() => library.refreshJurisdiction(edition.jurisdictionId))}
+            />
+          )
+        }
+        style={style}
+      />
+      {/* Outside the notice, whose live region would announce every percentage. */}
+      {isInProgress(summary) && (
+        <View style={styles.progress}>
+          <DownloadProgress
+            name={getDocumentName(edition)}
+            isQueued={status === 'queued'}
+            isIncluded={({ id }) => id === edition.id}
           />
-        )
-      }
-      style={style}
-    />
+        </View>
+      )}
+    </>
   )
 }
+
+const styles = StyleSheet.create({ progress: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs } })

@@ -10,7 +10,7 @@ import { StatusBadge } from '@/components/StatusBadge'
 import { Text } from '@/components/Text'
 import { SPACING } from '@/constants/theme'
 import { JURISDICTION_NAMES } from '@/domain/documents/jurisdictions'
-import type { DownloadStatus, JurisdictionSummary } from '@/domain/documents/summarizeLibrary'
+import { isInProgress, type DownloadStatus, type JurisdictionSummary } from '@/domain/documents/summarizeLibrary'
 
 import { FAILURE_LABELS, formatBytes, formatDate, getFailureAdvice } from '../documentText'
 import { DownloadProgress } from './DownloadProgress'
@@ -30,7 +30,7 @@ function StatusIndicator({ summary }: { summary: JurisdictionSummary }): ReactEl
   const { id, status, failure, documents } = summary
   const editionDate = documents.find(({ saved }) => saved)?.edition.editionDate
 
-  if (status === 'downloading' || status === 'queued') {
+  if (isInProgress(summary)) {
     return (
       <DownloadProgress
         name={JURISDICTION_NAMES[id]}
@@ -59,6 +59,9 @@ type JurisdictionStatusProps = { summary: JurisdictionSummary; onRefresh: () => 
 export function JurisdictionStatus({ summary, onRefresh }: JurisdictionStatusProps): ReactElement {
   const actionLabel = ACTION_LABELS[summary.status]
   const advice = summary.status === 'failed' ? getFailureAdvice(summary) : null
+  const isUpdateInterrupted = summary.documents.some(
+    ({ hasUpdate, isDamaged, status }) => hasUpdate && !isDamaged && (status === 'failed' || status === 'waiting')
+  )
 
   return (
     <>
@@ -80,6 +83,11 @@ export function JurisdictionStatus({ summary, onRefresh }: JurisdictionStatusPro
       {advice && (
         <Text variant="secondary" color="error" style={styles.plainStatus}>
           {advice}
+        </Text>
+      )}
+      {isUpdateInterrupted && (
+        <Text variant="secondary" color="textSecondary" style={styles.plainStatus}>
+          Your older edition still opens.
         </Text>
       )}
     </>

@@ -5,18 +5,21 @@ import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 
+import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { Notice } from '@/components/Notice'
 import { Text } from '@/components/Text'
 import { SPACING } from '@/constants/theme'
-import { useLibrarySnapshot } from '@/contexts/documents'
-import { getOutdatedJurisdictionIds, summarizeLibrary } from '@/domain/documents/summarizeLibrary'
+import { useDocumentLibrary, useLibrarySnapshot } from '@/contexts/documents'
+import { getOutdatedJurisdictionIds, isInProgress, summarizeLibrary } from '@/domain/documents/summarizeLibrary'
 import { useIsOffline } from '@/hooks/useIsOffline'
 import { useIsLargeText } from '@/hooks/useTextScale'
 import { createStylesHook, useColors } from '@/hooks/useTheme'
 
 import { describeLibrary, hasReadableDocument } from '../describeLibrary'
 import { joinNames } from '../documentText'
+import { useLibraryCommand } from '../hooks/useLibraryCommand'
+import { CommandFailureNotice } from './CommandFailureNotice'
 import { JurisdictionOutline } from './JurisdictionOutline'
 import { StaleNotice } from './StaleNotice'
 
@@ -27,13 +30,20 @@ export function RegulationsCard(): ReactElement {
   const styles = useStyles()
   const isOffline = useIsOffline()
   const isLargeText = useIsLargeText()
+  const library = useDocumentLibrary()
+  const { hasFailed, runCommand } = useLibraryCommand()
   const snapshot = useLibrarySnapshot()
   const summaries = summarizeLibrary(snapshot)
-  const outdatedIds = getOutdatedJurisdictionIds(summaries)
+  const outdatedIds = getOutdatedJurisdictionIds(summaries.filter(summary => !isInProgress(summary)))
   const statusLine = snapshot.loadStatus === 'loaded' ? describeLibrary(summaries) : 'Limits, seasons and records'
   const offlineMessage = summaries.some(hasReadableDocument)
     ? 'No signal. Your downloads still work.'
     : 'No signal. The guides below still work.'
+
+  async function startUpdates(): Promise<void> {
+    for (const id of outdatedIds) await library.refreshJurisdiction(id)
+    router.navigate('/regulations')
+  }
 
   return (
     <Card>
@@ -59,10 +69,12 @@ export function RegulationsCard(): ReactElement {
         <Notice
           tone="warning"
           icon={CircleArrowDown}
-          message={`An update is waiting for ${joinNames(outdatedIds)}.`}
+          message={`New edition for ${joinNames(outdatedIds)}.`}
+          action={!isOffline && <Button variant="link" label="Update" onPress={() => runCommand(startUpdates)} />}
           style={styles.notice}
         />
       )}
+      {hasFailed && <CommandFailureNotice style={styles.notice} />}
       <StaleNotice style={styles.notice} />
     </Card>
   )

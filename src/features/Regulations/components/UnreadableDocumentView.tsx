@@ -7,7 +7,7 @@ import { Button } from '@/components/Button'
 import { MessageView } from '@/components/MessageView'
 import { Notice } from '@/components/Notice'
 import { useDocumentLibrary } from '@/contexts/documents'
-import type { DocumentSummary } from '@/domain/documents/summarizeLibrary'
+import { isInProgress, type DocumentSummary } from '@/domain/documents/summarizeLibrary'
 
 import { FAILURE_LABELS, getDocumentName, getFailureAdvice } from '../documentText'
 import { useLibraryCommand } from '../hooks/useLibraryCommand'
@@ -18,7 +18,7 @@ export function UnreadableDocumentView({ summary }: { summary: DocumentSummary }
   const library = useDocumentLibrary()
   const { hasFailed, runCommand } = useLibraryCommand()
   const { edition, published, status, failure } = summary
-  const isDownloading = status === 'downloading' || status === 'queued'
+  const isDownloading = isInProgress(summary)
   const remedy = published
     ? 'Download it again to keep reading.'
     : 'It’s no longer published, so try the agency’s website.'
