@@ -37,7 +37,10 @@ export function createContentClient({ contentUrl, allowsPlainHttp, fetch }: Cont
       const response = await fetch(resolveUrl(relativeUrl), { signal: controller.signal })
       if (!response.ok || !response.body) throw new Error(`GET ${relativeUrl} returned HTTP ${response.status}`)
 
-      return JSON.parse(await readText(response.body, maxBytes, restartTimer))
+      // On iOS a read can stay pending after an abort, when the connection failed just after the headers.
+      return JSON.parse(
+        await Promise.race([readText(response.body, maxBytes, restartTimer), rejectOnAbort(controller.signal)])
+      )
     } catch (error) {
       controller.abort()
       throw error
@@ -47,6 +50,10 @@ export function createContentClient({ contentUrl, allowsPlainHttp, fetch }: Cont
   }
 
   return { resolveUrl, fetchJson }
+}
+
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) => signal.addEventListener('abort', () => reject(new Error('Request aborted'))))
 }
 
 async function readText(body: ReadableStream<Uint8Array>, maxBytes: number, onChunk: () => void): Promise<string> {

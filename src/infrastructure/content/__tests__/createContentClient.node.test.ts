@@ -62,3 +62,14 @@ describe('fetchJson', () => {
     await expect(fetchFromServer(() => jest.advanceTimersByTime(30_000))).rejects.toThrow('aborted')
   })
 })
+
+it('times out when a body neither ends nor honors the abort signal', async () => {
+  jest.useFakeTimers()
+  const fetch = async () => new Response(new ReadableStream())
+  const client = createContentClient({ contentUrl: 'https://content.test/', allowsPlainHttp: false, fetch })
+
+  const result = client.fetchJson('manifest.json', 100).catch(error => error.message)
+  await jest.advanceTimersByTimeAsync(30_000)
+
+  expect(await result).toBe('Request aborted')
+})
