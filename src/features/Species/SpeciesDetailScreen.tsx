@@ -1,7 +1,6 @@
 import { useLocalSearchParams, useRouter } from 'expo-router'
 import Ban from 'lucide-react-native/icons/ban'
 import FishOff from 'lucide-react-native/icons/fish-off'
-import Info from 'lucide-react-native/icons/info'
 import Weight from 'lucide-react-native/icons/weight'
 import { useState, type ReactElement } from 'react'
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
@@ -84,13 +83,6 @@ function SpeciesDetail({ species }: { species: Species }): ReactElement {
           <SpeciesLimits speciesId={species.id} />
           {species.protection === 'everywhere' && (
             <Notice tone="error" icon={Ban} message="This fish may not be kept anywhere in the Gulf. Release it." />
-          )}
-          {species.protection === 'someWaters' && (
-            <Notice
-              tone="info"
-              icon={Info}
-              message="Some Gulf waters don’t allow keeping it. Check the rule for where you fish."
-            />
           )}
           <SpeciesFacts species={species} />
           <SpeciesAccount species={species} />

@@ -1,4 +1,5 @@
 import Hand from 'lucide-react-native/icons/hand'
+import Info from 'lucide-react-native/icons/info'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
@@ -41,6 +42,13 @@ export function SpeciesAccount({ species }: { species: Species }): ReactElement 
         <Text>{species.habitat}</Text>
       </Section>
       <Section title={species.protection === 'everywhere' ? 'Not for keeping' : 'On the table'}>
+        {species.protection === 'someWaters' && (
+          <Notice
+            tone="info"
+            icon={Info}
+            message="Some Gulf waters don’t allow keeping it. Check the rule for where you fish."
+          />
+        )}
         <Text>{species.foodNotes}</Text>
       </Section>
     </View>
