@@ -13,6 +13,19 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 })
 }))
 
+// iOS calls `onDismiss` once a modal has been hidden; the preset's mock never does.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { default: PresetModal } = jest.requireActual('@react-native/jest-preset/jest/mocks/Modal')
+
+  class Modal extends PresetModal {
+    componentDidUpdate(previousProps: { visible?: boolean }): void {
+      if (previousProps.visible && !this.props.visible) this.props.onDismiss?.()
+    }
+  }
+
+  return { __esModule: true, default: Modal }
+})
+
 // The preset's window has a font scale of 2, which would select every large-text layout.
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } })
 

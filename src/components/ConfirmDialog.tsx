@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useState, type ReactElement } from 'react'
+import { Platform, StyleSheet, View } from 'react-native'
 
 import { SPACING } from '@/constants/theme'
 
@@ -13,7 +13,8 @@ type ConfirmDialogProps = {
   message: string
   confirmLabel: string
   cancelLabel?: string
-  onConfirm: () => void
+  /** If the dialog is still mounted when this settles, as after a failure, it shows again. */
+  onConfirm: () => void | Promise<void>
   onCancel: () => void
 }
 
@@ -26,11 +27,22 @@ export function ConfirmDialog({
   onConfirm,
   onCancel
 }: ConfirmDialogProps): ReactElement {
+  const [isVisible, setIsVisible] = useState(true)
+
+  // `onConfirm` may leave the screen, and iOS can freeze when a screen is dismissed during a dialog's own dismissal.
+  const handlePress = Platform.OS === 'ios' ? () => setIsVisible(false) : onConfirm
+
+  async function handleHidden(): Promise<void> {
+    if (isVisible) return
+    await onConfirm()
+    setIsVisible(true)
+  }
+
   return (
-    <Dialog title={title} onDismiss={onCancel}>
+    <Dialog title={title} isVisible={isVisible} onHidden={handleHidden} onDismiss={onCancel}>
       <Text color="textSecondary">{message}</Text>
       <View style={styles.actions}>
-        <Button label={confirmLabel} variant="destructive" onPress={onConfirm} />
+        <Button label={confirmLabel} variant="destructive" onPress={handlePress} />
         <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
       </View>
     </Dialog>

@@ -6,15 +6,24 @@ import { createStylesHook } from '@/hooks/useTheme'
 
 import { Text } from './Text'
 
-type DialogProps = { title: string; onDismiss: () => void; children: ReactNode }
+type DialogProps = {
+  title: string
+  onDismiss: () => void
+  /** False fades the dialog out. iOS then calls `onHidden`. */
+  isVisible?: boolean
+  onHidden?: () => void
+  children: ReactNode
+}
 
 /** A centered dialog that stays above the keyboard. It is open while it is mounted. */
-export function Dialog({ title, onDismiss, children }: DialogProps): ReactElement {
+export function Dialog({ title, onDismiss, isVisible = true, onHidden, children }: DialogProps): ReactElement {
   const styles = useStyles()
 
   return (
     <Modal
       transparent
+      visible={isVisible}
+      onDismiss={onHidden}
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
@@ -25,6 +34,7 @@ export function Dialog({ title, onDismiss, children }: DialogProps): ReactElemen
         <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
           <View
             aria-modal
+            collapsable={false}
             role="alertdialog"
             aria-label={title}
             onAccessibilityEscape={onDismiss}

@@ -11,7 +11,7 @@ export function LoadingView({ message }: { message: string }): ReactElement {
 
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-label={message} color={colors.link} size="large" />
+      <ActivityIndicator accessibilityLabel={message} color={colors.link} size="large" />
       <Text color="textSecondary">{message}</Text>
     </View>
   )

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 
 import { RADIUS, SPACING, type Tone } from '@/constants/theme'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useColors } from '@/hooks/useTheme'
 
 import { Text } from './Text'
@@ -19,6 +20,7 @@ type NoticeProps = {
 /** A tinted strip that reports a condition without interrupting. */
 export function Notice({ tone, icon: Icon, message, action, style }: NoticeProps): ReactElement {
   const colors = useColors()
+  useAnnouncement(tone === 'error' ? message : undefined)
 
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[`${tone}Surface`] }, style]}>

@@ -62,7 +62,6 @@ export function Sheet({ title, preferredHeight = Infinity, accessory, onBack, ch
         enableContentPanningGesture={false}
         enableDynamicSizing={false}
         enablePanDownToClose
-        keyboardBlurBehavior="restore"
         onClose={goBack}
         snapPoints={[Math.min(preferredHeight + insets.bottom, windowHeight - topInset)]}
         topInset={topInset}
@@ -70,6 +69,7 @@ export function Sheet({ title, preferredHeight = Infinity, accessory, onBack, ch
         <View
           role="dialog"
           aria-modal
+          collapsable={false}
           aria-label={title}
           onAccessibilityEscape={closeSheet}
           style={[styles.fill, { paddingBottom: insets.bottom }]}

@@ -3,6 +3,7 @@ import { useState, type ReactElement, type Ref } from 'react'
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native'
 
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/theme'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useTypography } from '@/hooks/useTextScale'
 import { createStylesHook, useColors } from '@/hooks/useTheme'
 
@@ -22,6 +23,7 @@ export function TextField({ label, hint, error, onBlur, ...inputProps }: TextFie
   const styles = useStyles()
   const { fontFamily, fontSize } = useTypography('body')
   const [isFocused, setIsFocused] = useState(false)
+  useAnnouncement(error)
 
   return (
     <View style={styles.field}>
@@ -47,7 +49,7 @@ export function TextField({ label, hint, error, onBlur, ...inputProps }: TextFie
       {error !== undefined && (
         <View style={styles.errorRow}>
           <CircleAlert color={colors.error} size={16} />
-          <Text role="alert" variant="secondary" color="error" style={styles.errorText}>
+          <Text role="alert" aria-live="polite" variant="secondary" color="error" style={styles.errorText}>
             {error}
           </Text>
         </View>

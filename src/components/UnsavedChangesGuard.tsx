@@ -12,12 +12,15 @@ type UnsavedChangesGuardProps = {
   isFinished: boolean
 }
 
-/** Asks before the back button or the back gesture discards what was typed. */
+/** Asks before going back discards what was typed. */
 export function UnsavedChangesGuard({ hasUnsavedChanges, isFinished }: UnsavedChangesGuardProps): ReactElement | null {
   const navigation = useNavigation()
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null)
 
   usePreventRemove(hasUnsavedChanges && !isFinished, ({ data }) => setBlockedAction(data.action))
+
+  // iOS can freeze when a dialog opens while it is undoing a blocked back swipe. The header's button still asks.
+  useEffect(() => navigation.setOptions({ gestureEnabled: !hasUnsavedChanges }), [navigation, hasUnsavedChanges])
 
   const leaveScreen = useEffectEvent(useGoBack())
   useEffect(() => {

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar'
 import DatabaseIcon from 'lucide-react-native/icons/database'
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
 import { Modal } from 'react-native'
@@ -33,6 +34,7 @@ export function DatabaseGate({ children }: { children: ReactNode }): ReactElemen
           aria-label="Saved data problem"
           onRequestClose={() => setFailureCount(0)}
         >
+          <StatusBar style="auto" />
           <Screen>
             <MessageView
               icon={DatabaseIcon}

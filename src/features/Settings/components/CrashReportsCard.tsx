@@ -21,7 +21,8 @@ export function CrashReportsCard(): ReactElement {
       </View>
       <Switch
         accessible
-        aria-label="Allow crash reports"
+        style={styles.switch}
+        accessibilityLabel="Allow crash reports"
         hitSlop={SPACING.md}
         thumbColor={colors.onHeader}
         trackColor={{ false: colors.borderStrong, true: colors.link }}
@@ -34,5 +35,6 @@ export function CrashReportsCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', flexDirection: 'row', gap: SPACING.lg, padding: SPACING.lg },
+  switch: { alignSelf: 'center' },
   text: { flex: 1 }
 })
