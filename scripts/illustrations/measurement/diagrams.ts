@@ -40,7 +40,7 @@ async function createCurvedForkLength(): Promise<Diagram> {
   const fish = await loadFishSubject('yellowfin-tuna')
   const { x, topY, bottomY } = fish.geometry.girth
   const belowEye = { x: fish.snout.x + 84, y: fish.snout.y - 5 }
-  const abovePectoralFin = { x, y: interpolate(topY, bottomY, 0.35) }
+  const abovePectoralFin = { x, y: interpolate(topY, bottomY, 0.39) }
   const aboveKeel = { x: fish.fork.x - 110, y: fish.fork.y - 6 }
   const tape = paintTape(createSpline([fish.snout, belowEye, abovePectoralFin, aboveKeel, fish.fork]))
   return { ...getFishExtent(fish), start: fish.snout, end: fish.fork, tape }

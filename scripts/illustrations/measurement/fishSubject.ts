@@ -46,6 +46,6 @@ export async function loadFishSubject(speciesId: string): Promise<FishSubject> {
     snout: { x: geometry.snoutX, y: getMiddle(listOpaqueRows(geometry.snoutX + EDGE_INSET)) },
     lowerJaw: { x: geometry.lowerJawX, y: getLastItem(listOpaqueRows(geometry.lowerJawX + EDGE_INSET)) },
     fork: { x: geometry.forkX, y: getMiddle(forkRows) },
-    tailTip: { x: geometry.tailTipX, y: getLastItem(listOpaqueRows(geometry.tailTipX - EDGE_INSET)) }
+    tailTip: { x: geometry.tailTipX, y: getItem(listOpaqueRows(geometry.tailTipX - EDGE_INSET), 0) }
   }
 }

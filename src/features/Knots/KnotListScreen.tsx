@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 import { ChipGroup } from '@/components/ChipGroup'
 import { Screen } from '@/components/Screen'
 import { TabHeader } from '@/components/ScreenHeader'
-import { Text } from '@/components/Text'
+import { Section } from '@/components/Section'
 import { SPACING } from '@/constants/theme'
 import { groupKnotsByJob, LINE_TYPES, suitsLine, type Knot, type LineFilter } from '@/domain/knots/knot'
 
@@ -17,34 +17,33 @@ const LINE_OPTIONS = [
 ]
 
 export function KnotListScreen(): ReactElement {
-  const [lineType, setLineType] = useState<LineFilter>('all')
+  const [lineFilter, setLineFilter] = useState<LineFilter>('all')
   const scrollRef = useRef<ScrollView>(null)
 
-  function selectLineType(value: LineFilter): void {
-    setLineType(value)
+  function selectLineFilter(value: LineFilter): void {
+    setLineFilter(value)
     scrollRef.current?.scrollTo({ y: 0, animated: false })
   }
 
   // Filtered rows stay mounted, so that a change of filter mounts nothing.
   function isHidden(knot: Knot): boolean {
-    return !suitsLine(knot, lineType)
+    return !suitsLine(knot, lineFilter)
   }
 
   return (
     <Screen>
       <TabHeader title="Knots" />
-      <ChipGroup label="Your line" options={LINE_OPTIONS} value={lineType} onChange={selectLineType} />
+      <ChipGroup label="Your line" options={LINE_OPTIONS} value={lineFilter} onChange={selectLineFilter} />
       <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
         {groupKnotsByJob(getKnots()).map(({ job, knots }) => (
-          <View key={job} style={[styles.group, knots.every(isHidden) && styles.hidden]}>
-            <Text role="heading" variant="section">
-              {JOB_LABELS[job]}
-            </Text>
-            {knots.map(knot => (
-              <View key={knot.id} style={isHidden(knot) && styles.hidden}>
-                <KnotRow knot={knot} />
-              </View>
-            ))}
+          <View key={job} style={knots.every(isHidden) && styles.hidden}>
+            <Section title={JOB_LABELS[job]}>
+              {knots.map(knot => (
+                <View key={knot.id} style={isHidden(knot) && styles.hidden}>
+                  <KnotRow knot={knot} />
+                </View>
+              ))}
+            </Section>
           </View>
         ))}
       </ScrollView>
@@ -54,6 +53,5 @@ export function KnotListScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.xl, padding: SPACING.lg, paddingTop: SPACING.sm },
-  group: { gap: SPACING.sm },
   hidden: { display: 'none' }
 })

@@ -73,8 +73,8 @@ describe('wrap counts', () => {
     ['double-uni', 3, 0, 'wraps', 'core'],
     ['double-uni', 4, 1, 'wraps', 'core'],
     ['non-slip-loop', 4, 0, 'wraps', 'standing'],
-    ['dropper-loop', 2, 0, 'leftWraps', 'leftCore'],
-    ['dropper-loop', 2, 0, 'rightWraps', 'rightCore']
+    ['dropper-loop', 3, 0, 'leftWraps', 'leftCore'],
+    ['dropper-loop', 3, 0, 'rightWraps', 'rightCore']
   ])(
     '%s step %i winds line %i (%s) around %s as often as its caption says',
     (id, stepNumber, lineIndex, wraps, core) => {
@@ -139,6 +139,18 @@ test.each([
   }
 })
 
+test.each([
+  ['improved-clinch', 3, ['over', 'over', 'under']],
+  ['palomar', 1, ['over', 'over', 'under', 'under', 'over', 'over']],
+  ['non-slip-loop', 2, ['under', 'over']],
+  ['non-slip-loop', 4, ['over', 'under']]
+])('the arrow of %s step %i shows its whole tuck', (id, stepNumber, expectedSides) => {
+  const step = getStep(id, stepNumber)
+  const path = describeSection(findCrossings(listStrands({ ...step, hook: [] })), step.lines.length, 'shaft')
+
+  expect(path.map(crossing => crossing.split(' ')[0])).toEqual(expectedSides)
+})
+
 describe('over and under', () => {
   test('the clinch’s tag comes up through the small loop', () =>
     expect(describePath('improved-clinch', 3, ['tag'])).toEqual(['under eyeReturn', 'over eyeLoop']))
@@ -153,8 +165,10 @@ describe('over and under', () => {
     expect(legs.map(calculateKnotDeterminant)).toEqual([3, 3])
   })
 
-  test('the Palomar’s loop goes around the hook', () =>
-    expect(describePath('palomar', 3, ['loopStart', 'loopEnd'])).toEqual(['under shank', 'over shank']))
+  test('the Palomar’s loop goes around both sides of the hook’s bend', () =>
+    expect(describePath('palomar', 3, ['loopStart', 'loopEnd'])).toEqual(
+      ['under', 'under', 'over', 'over'].map(side => `${side} shank`)
+    ))
 
   test.each([4, 5])('the Palomar’s loop goes around all four strands in step %i', stepNumber => {
     const sides = describePath('palomar', stepNumber, ['loopStart', 'loopEnd']).map(crossing => crossing.split(' ')[0])
@@ -173,17 +187,17 @@ describe('over and under', () => {
   test('the surgeon’s first pass is a plain overhand knot in both lines', () =>
     expect(getStep('surgeons', 3).lines.map(calculateKnotDeterminant)).toEqual([3, 3]))
 
-  test.each([3, 4, 5])('both legs of the dropper pass between the two strands in step %i', stepNumber => {
+  test.each([4, 5, 6])('both legs of the dropper pass between the two strands in step %i', stepNumber => {
     const sides = describePath('dropper-loop', stepNumber, ['loop']).map(crossing => crossing.split(' ')[0])
 
     expect(sides).toEqual(['over', 'under', 'under', 'over'])
   })
 
-  test('twisting the dropper from the middle adds no net twist to its one crossing', () => {
+  test.each([2, 3])('twisting the dropper from the middle adds no net twist in step %i', twistedStepNumber => {
     const getWrithe = stepNumber =>
       findCrossings(getStep('dropper-loop', stepNumber).lines).reduce((sum, { sign }) => sum + sign, 0)
 
-    expect(getWrithe(2)).toBe(getWrithe(1))
+    expect(getWrithe(twistedStepNumber)).toBe(getWrithe(1))
   })
 
   test('the tile is a square knot', () => {

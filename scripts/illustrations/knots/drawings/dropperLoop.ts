@@ -5,6 +5,8 @@ import { type KnotStepDrawing, type Sections, createLine } from '../strand'
 const TURN_COUNT = 3
 const CENTER_X = 600
 const AXIS_Y = 290
+// The lower strand goes up in front, and the upper strand goes down behind.
+const TWIST_ARROWS = ['578,318,1 566,250,1 576,180,1', '622,262,-1 634,330,-1 624,400,-1']
 const MATERIALS = { standing: 'teal', rightWraps: 'orange', rightCore: 'teal' } as const
 
 function createStep(sections: Sections, arrows?: string[]): KnotStepDrawing {
@@ -15,18 +17,19 @@ function createStep(sections: Sections, arrows?: string[]): KnotStepDrawing {
  * The overlap after it is twisted from the middle, so that its two halves have opposite handedness. The right half
  * has one more crossing: the one that closed the original loop.
  */
-function createTwistedLine(pitch: number, loop: string): Sections {
+function createTwistedLine(turnCount: number, pitch: number, loop: string): Sections {
   const createTwist = (direction: number, radius: number): Point[] => {
-    const turnCount = direction > 0 ? TURN_COUNT + 0.5 : TURN_COUNT
+    const sideTurnCount = direction > 0 ? turnCount + 0.5 : turnCount
     const fromX = CENTER_X + direction * 80
-    const toX = fromX + direction * turnCount * pitch
-    return createHelix({ fromX, toX, y: AXIS_Y, radius, turnCount, firstDepth: -Math.sign(radius) }).slice(2, -2)
+    const toX = fromX + direction * sideTurnCount * pitch
+    const firstDepth = -Math.sign(radius)
+    return createHelix({ fromX, toX, y: AXIS_Y, radius, turnCount: sideTurnCount, firstDepth }).slice(2, -2)
   }
   const createOpening = (offsetY: number): string =>
     `${CENTER_X - 55},${AXIS_Y + offsetY * 0.8} ${CENTER_X},${AXIS_Y + offsetY} ${CENTER_X + 55},${AXIS_Y + offsetY * 0.8}`
 
   return {
-    standing: `-20,${AXIS_Y - 26} ${CENTER_X - 130 - TURN_COUNT * pitch},${AXIS_Y - 26}`,
+    standing: `-20,${AXIS_Y - 26} ${CENTER_X - 130 - turnCount * pitch},${AXIS_Y - 26}`,
     leftCore: createTwist(-1, -26).reverse(),
     openingTop: createOpening(-58),
     rightWraps: createTwist(1, -26),
@@ -34,7 +37,7 @@ function createTwistedLine(pitch: number, loop: string): Sections {
     leftWraps: createTwist(-1, 26).reverse(),
     openingBottom: createOpening(58),
     rightCore: createTwist(1, 26),
-    end: `${CENTER_X + 130 + (TURN_COUNT + 0.5) * pitch},${AXIS_Y - 26} 1220,${AXIS_Y - 26}`
+    end: `${CENTER_X + 130 + (turnCount + 0.5) * pitch},${AXIS_Y - 26} 1220,${AXIS_Y - 26}`
   }
 }
 
@@ -45,20 +48,22 @@ const TIGHT_COIL_LENGTH = TURN_COUNT * TIGHT_PITCH
 export const DROPPER_LOOP: KnotStepDrawing[] = [
   createStep(
     {
-      standing: '-20,264 300,264 600,264',
-      rightWraps: '800,264 930,274,1 1020,310,1',
+      standing: '-20,264 400,264 520,248 600,232 655,240',
+      rightWraps: '730,258 820,264 930,274,1 1020,310,1',
       loop: '1072,400 980,512 600,570 220,512 130,410 190,334',
-      leftWraps: '310,312 600,312',
-      rightCore: '800,312 930,302,-1 1040,272,-1',
+      leftWraps: '310,316 400,316 520,332 600,348 655,340',
+      rightCore: '730,322 820,314 930,302,-1 1040,272,-1',
       end: '1130,264 1220,264'
     },
-    ['570,372,1 556,290,1 570,216,1 606,204 634,260,-1 634,350,-1']
+    TWIST_ARROWS
   ),
-  createStep(createTwistedLine(118, '1116,370 1075,460 920,530 600,560 290,530 165,460 132,370'), [
+  createStep(createTwistedLine(1, 240, '1104,372 1070,462 920,530 600,560 330,532 200,462 186,372'), TWIST_ARROWS),
+  createStep(createTwistedLine(TURN_COUNT, 118, '1116,370 1075,460 920,530 600,560 290,530 165,460 132,370'), [
     '600,520,1 600,348,1 600,290 600,232,-1 600,170,-1'
   ]),
   createStep(
     createTwistedLine(
+      TURN_COUNT,
       118,
       `1112,365 1055,445 880,476 700,460 632,400,1 624,340,1 622,290 626,236,-1 650,160,-1 600,96 550,160,-1 574,236,-1
         578,290 576,340,1 568,400,1 500,460 340,476 185,445 136,370`
@@ -67,6 +72,7 @@ export const DROPPER_LOOP: KnotStepDrawing[] = [
   ),
   createStep(
     createTwistedLine(
+      TURN_COUNT,
       76,
       `962,345 920,392 800,404 690,408 630,390,1 618,340,1 616,290 622,236,-1 672,120,-1 600,36 528,120,-1 578,236,-1
         584,290 582,340,1 570,390,1 510,408 420,404 310,392 274,345`

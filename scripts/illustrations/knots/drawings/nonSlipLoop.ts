@@ -25,11 +25,15 @@ function createStep(sections: Sections, arrows?: string[]): KnotStepDrawing {
 
 export const NON_SLIP_LOOP: KnotStepDrawing[] = [
   createStep({ ...overhand, tag: '740,184 790,140' }, ['822,134,1 872,160,1 904,212,1 906,250 884,284,-1 840,330,-1']),
-  createStep({ ...threaded, eyeReturn: '888,282,-1', tag: '850,312,-1 796,326,-1' }, ['766,326,-1 710,326,-1 610,326']),
+  createStep({ ...threaded, eyeReturn: '888,282,-1', tag: '850,312,-1 796,326,-1' }, [
+    '766,326,-1 710,326,-1 600,326 490,326,1 410,326,1'
+  ]),
   createStep({ ...threaded, eyeReturn, firstPass, tag: '400,310 330,310' }, [
     '298,306,1 268,280,1 250,230,1 228,180 194,180,-1 174,230,-1 156,290'
   ]),
-  createStep({ ...wrapped, tag: '76,300 74,360' }, ['90,395 180,422 350,398 490,368,1 560,368,1']),
+  createStep({ ...wrapped, tag: '76,300 74,360' }, [
+    '90,395 180,422 350,398 485,366,1 580,370,1 668,412,-1 715,456,-1'
+  ]),
   createStep(
     { ...wrapped, tagReturn: '76,310 110,376 200,396 350,384', tag: '485,362,1 580,368 668,412,-1 725,465,-1' },
     ['150,120 60,120', '770,450 820,496']

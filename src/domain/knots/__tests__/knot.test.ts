@@ -23,6 +23,12 @@ test.each(knots)('$name has four to six described steps, and ends on the finishe
   expect(steps.at(-1).imageDescription).toMatch(/^The finished knot/)
 })
 
+test('every length in inches and strength in pounds is followed by its metric value', () => {
+  const texts = knots.flatMap(knot => [knot.tip, ...knot.steps.map(step => step.caption)])
+
+  expect(texts.filter(text => /\d (inches|lb)(?! \([\d to]+ (cm|kg)\))/.test(text))).toEqual([])
+})
+
 test('the knots name exactly the known line types', () => {
   expect(new Set(knots.flatMap(knot => knot.lineTypes))).toEqual(new Set(LINE_TYPES))
 })

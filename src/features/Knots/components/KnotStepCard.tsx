@@ -5,11 +5,12 @@ import { Pressable, StyleSheet, View } from 'react-native'
 
 import { Backdrop } from '@/components/Backdrop'
 import { Card } from '@/components/Card'
+import { NumberBadge } from '@/components/NumberBadge'
 import { Text } from '@/components/Text'
 import { ZoomDialog } from '@/components/ZoomDialog'
-import { PRESSED_OPACITY, RADIUS, SPACING } from '@/constants/theme'
+import { PRESSED_OPACITY, SPACING } from '@/constants/theme'
 import type { KnotStep } from '@/domain/knots/knot'
-import { createStylesHook, useColors } from '@/hooks/useTheme'
+import { useColors } from '@/hooks/useTheme'
 
 import { getKnotImage } from '../knotContent'
 
@@ -17,7 +18,6 @@ type KnotStepCardProps = { step: KnotStep; stepNumber: number; stepCount: number
 
 export function KnotStepCard({ step, stepNumber, stepCount }: KnotStepCardProps): ReactElement {
   const colors = useColors()
-  const styles = useStyles()
   const [isZoomed, setIsZoomed] = useState(false)
   const { source, aspectRatio } = getKnotImage(step.imageUrl)
   const title = `Step ${stepNumber} of ${stepCount}`
@@ -37,11 +37,7 @@ export function KnotStepCard({ step, stepNumber, stepCount }: KnotStepCardProps)
         </View>
       </Pressable>
       <View accessible role="group" aria-label={`${title}. ${step.caption}`} style={styles.captionRow}>
-        <View style={[styles.number, stepNumber === stepCount && styles.lastNumber]}>
-          <Text variant="bodyStrong" color={stepNumber === stepCount ? 'onAccent' : 'onSelected'} maxScale={1.2}>
-            {stepNumber}
-          </Text>
-        </View>
+        <NumberBadge number={stepNumber} />
         <Text variant="bodyStrong" style={styles.caption}>
           {step.caption}
         </Text>
@@ -63,20 +59,9 @@ export function KnotStepCard({ step, stepNumber, stepCount }: KnotStepCardProps)
   )
 }
 
-const useStyles = createStylesHook(colors =>
-  StyleSheet.create({
-    pressed: { opacity: PRESSED_OPACITY },
-    zoomIcon: { position: 'absolute', right: 6, top: 6 },
-    captionRow: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
-    number: {
-      alignItems: 'center',
-      backgroundColor: colors.selected,
-      borderRadius: RADIUS.pill,
-      height: 30,
-      justifyContent: 'center',
-      width: 30
-    },
-    lastNumber: { backgroundColor: colors.accent },
-    caption: { alignSelf: 'center', flex: 1 }
-  })
-)
+const styles = StyleSheet.create({
+  pressed: { opacity: PRESSED_OPACITY },
+  zoomIcon: { position: 'absolute', right: 6, top: 6 },
+  captionRow: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
+  caption: { alignSelf: 'center', flex: 1 }
+})
