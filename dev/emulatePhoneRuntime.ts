@@ -8,6 +8,8 @@ const INSETS = { notch: { top: 47, bottom: 24 }, plain: { top: 20, bottom: 0 } }
 export function emulatePhoneRuntime(): void {
   // The sheet library calls the native name of this method.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() })
+  // A browser would start dragging a picture instead of panning it.
+  addEventListener('dragstart', event => event.preventDefault())
   emulateBackButton()
   emulateTextScale(Number(previewControls.getState().textScale))
   emulateInsets(INSETS[previewControls.getState().insets])

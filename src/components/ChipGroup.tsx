@@ -55,7 +55,7 @@ const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     scroll: { flexGrow: 0, flexShrink: 0 },
     group: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACING.lg },
-    target: { justifyContent: 'center', minHeight: MIN_TARGET_SIZE },
+    target: { justifyContent: 'center', minHeight: MIN_TARGET_SIZE, paddingVertical: SPACING.xs },
     chip: {
       alignItems: 'center',
       backgroundColor: colors.surface,

@@ -45,8 +45,8 @@ const useStyles = createStylesHook(colors =>
     row: {
       alignItems: 'center',
       backgroundColor: colors.surface,
-      borderBottomColor: colors.border,
-      borderBottomWidth: StyleSheet.hairlineWidth,
+      borderTopColor: colors.border,
+      borderTopWidth: 1,
       flexDirection: 'row',
       gap: SPACING.sm,
       minHeight: 82,
