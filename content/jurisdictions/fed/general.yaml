@@ -9,7 +9,7 @@ boundary:
     - Off Texas and Florida's Gulf coast, the state line is 9 nautical miles from shore.
     - 'Off Alabama, Mississippi and Louisiana, state waters reach 3 or 9 nautical miles, depending on the rule. Between
       3 and 9 miles, meet both the state and the federal limit, or check with the agency.'
-    - A page marked "Federal waters off Florida" gives a Florida rule that extends offshore. It says nothing about the
+    - A page marked “Federal waters off Florida” gives a Florida rule that extends offshore. It says nothing about the
       waters off other states.
 confirmationReason: some older sources
 topics:

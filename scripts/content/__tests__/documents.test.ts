@@ -61,6 +61,7 @@ function listExpectedTexts(row) {
     ...row.members.split('|'),
     ...row.rules.split('|'),
     row.zone,
+    row.caution && `Before you keep one ${row.caution}`,
     row.sources_differ && `Sources differ ${row.sources_differ}`,
     row.source_remarks,
     row.credit,
@@ -157,6 +158,23 @@ test.each([
   )
 
   expect(texts).toEqual(titles.map(title => title && expect.stringContaining(`Contents ${title} `)))
+})
+
+test.each(['AL', 'MS', 'LA', 'TX'])('in %s, a shark that the source does not name opens under a caution', id => {
+  expect(getSpeciesText(id, 'tiger-shark')).toMatch(/Before you keep one The source names no species.* Minimum size/)
+})
+
+test.each(['great-hammerhead', 'scalloped-hammerhead'])("%s does not resolve to Louisiana's 54 in rule", speciesId => {
+  expect(getDocument('LA').speciesPages).not.toHaveProperty(speciesId)
+})
+
+test('the index lists a member of a group under its own name', () => {
+  const { pages, speciesPages } = getDocument('FL')
+
+  expect(pages.flatMap(page => page.links)).toContainEqual({
+    text: 'Spinner shark',
+    pageNumber: speciesPages['spinner-shark']
+  })
 })
 
 test("a species' own page links to the group rule that also lists it", () => {

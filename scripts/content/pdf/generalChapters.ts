@@ -19,10 +19,9 @@ import { TEXT } from './style'
 
 export const GENERAL_ANCHORS = {
   boundary: 'boundary',
-
   topics: 'topics',
   measuring: 'measuring',
-  sources: 'sources'
+  links: 'links'
 } as const
 
 const READING_GUIDE = [
@@ -84,7 +83,7 @@ export function createGeneralChapters(
       ...general.measuring.map(item => createRuleItem(canvas, item)),
       ...createMeasuringDiagrams(canvas, rows)
     ]),
-    createChapter(GENERAL_ANCHORS.sources, 'Official links and sources', [
+    createChapter(GENERAL_ANCHORS.links, 'Official links', [
       createText(
         canvas,
         [`Who sets the rules: ${general.agency.name}.`, general.legalText].join(' ').trim(),
@@ -95,11 +94,18 @@ export function createGeneralChapters(
       createWarning(
         canvas,
         'Rules change, and seasons can close early',
-        'An AI model compiled this summary from the sources below. No agency has reviewed it.'
-      ),
-      createHeading(canvas, 'Sources'),
-      ...[...credits].map(credit => createBullet(canvas, credit, { ...TEXT.body, size: 13 })),
-      ...createTopics([{ title: 'Reading a species page', items: READING_GUIDE }])
-    ])
+        'An AI model compiled this summary from the sources on the next page. No agency has reviewed it.'
+      )
+    ]),
+    createChapter(
+      'sources',
+      'Sources',
+      [...credits].map(credit => createBullet(canvas, credit, { ...TEXT.body, size: 13 }))
+    ),
+    createChapter(
+      'reading-guide',
+      'Reading a species page',
+      READING_GUIDE.map(item => createRuleItem(canvas, item))
+    )
   ]
 }

@@ -44,7 +44,10 @@ export function createZoneCard(canvas: Canvas, { zones, facts, rules }: ZoneLimi
 
 function getValueColor({ kind, value, isUnconfirmed }: Fact): string {
   if (isUnconfirmed) return COLORS.warning
-  return kind === 'prohibition' || (kind === 'season' && value.startsWith('Closed')) ? COLORS.error : COLORS.text
+  if (kind !== 'season') return kind === 'prohibition' ? COLORS.error : COLORS.text
+  if (value.startsWith('Closed')) return COLORS.error
+  // A season such as "Set each year" may be closed today.
+  return value.startsWith('Open') ? COLORS.text : COLORS.warning
 }
 
 function createFactTile(canvas: Canvas, fact: Fact, isFullWidth: boolean): Element {
@@ -72,8 +75,10 @@ function createFactLine(canvas: Canvas, fact: Fact, style: TextStyle): Element {
   const season = fact.kind === 'season' ? parseSeason(fact.value) : undefined
   // Aligns the label's baseline with the value's.
   const label = createStack([createFigure(style.size - TEXT.label.size), createText(canvas, fact.label, TEXT.label)])
-  // One date range a line, so that no range is split.
-  const text = season ? fact.value.replaceAll(' and ', ' and\n') : [fact.value, fact.detail].join(' ').trim()
+  // One date range or clause a line, so that no range is split.
+  const text = season
+    ? fact.value.replaceAll(' and ', ' and\n')
+    : [fact.value, fact.detail].join(' ').trim().replaceAll('; ', ';\n')
   const value = createText(canvas, text, { ...style, color: getValueColor(fact) })
   const line = createRow([{ element: label, width: LABEL_WIDTH }, { element: value }], 4)
 

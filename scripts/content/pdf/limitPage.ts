@@ -1,6 +1,6 @@
 import { describeLimit, getConfirmationReason } from '../regulations/describeLimit'
 import type { GeneralRules } from '../regulations/generalRules'
-import type { SpeciesLimit } from '../regulations/limits'
+import { isGroup, listPrimarySpecies, type SpeciesLimit } from '../regulations/limits'
 import type { Canvas } from './Canvas'
 import { createBullet, createConfirmationMark, createIllustration, createTextLink, createWarning } from './components'
 import type { Chapter } from './drawDocument'
@@ -33,7 +33,7 @@ export function createLimitPage(
   const getFreeHeight = (top: Element[]): number =>
     CONTENT_HEIGHT - measureStack([...top, ...body, source], CONTENT_WIDTH)
 
-  const picture = createPicture(canvas, limit, getFreeHeight([title]) - GAP)
+  const picture = createPicture(canvas, limit, limits, getFreeHeight([title]) - GAP)
   const titleWithThumbnail = addThumbnail(canvas, limit, title)
   const top = picture ? [title, picture] : [getFreeHeight([titleWithThumbnail]) >= 0 ? titleWithThumbnail : title]
   const bottomAlignedSource = createStack([createFigure(Math.max(getFreeHeight(top), 0)), source])
@@ -58,12 +58,14 @@ function createLimitTitle(canvas: Canvas, { name, rows }: SpeciesLimit, general:
 function createLimitBody(canvas: Canvas, limit: SpeciesLimit, limits: SpeciesLimit[], agencyName: string): Element[] {
   const { shared, variants } = describeLimit(limit.rows, agencyName)
   const isMerged = variants.length === 0 && limit.rows.length > 1
+  const cautions = joinDistinct(limit.rows.map(row => row.caution))
   const conflicts = joinDistinct(limit.rows.map(row => row.sources_differ))
   const overlappingLimits = limits.filter(
     other => other !== limit && other.species.some(species => limit.species.includes(species))
   )
 
   return [
+    cautions !== '' && createWarning(canvas, 'Before you keep one', cautions),
     ...createSharedFacts(canvas, shared.facts),
     ...variants.map(variant => createZoneCard(canvas, variant)),
     isMerged && createText(canvas, `The same in: ${shared.zones.join(', ')}.`, { ...TEXT.strong, color: COLORS.link }),
@@ -111,15 +113,21 @@ function createSourceNote(canvas: Canvas, { rows }: SpeciesLimit): Element {
 }
 
 /** The species large, or a group's members in a captioned grid. Undefined when `freeHeight` is too small. */
-function createPicture(canvas: Canvas, limit: SpeciesLimit, freeHeight: number): Element | undefined {
-  const drawnSpecies = limit.species.filter(species => canvas.hasIllustration(species.id))
+function createPicture(
+  canvas: Canvas,
+  limit: SpeciesLimit,
+  limits: SpeciesLimit[],
+  freeHeight: number
+): Element | undefined {
+  const drawnSpecies = listPrimarySpecies(limits, limit).filter(species => canvas.hasIllustration(species.id))
   const [firstSpecies] = drawnSpecies
-  if (!firstSpecies || freeHeight < PICTURE_MIN_HEIGHT) return undefined
-  // A group such as "Coney and graysby" needs a caption even with one drawing.
-  if (limit.species.length === 1 && !limit.name.includes(' and '))
-    return createIllustration(canvas, firstSpecies.id, Math.min(freeHeight, PICTURE_MAX_HEIGHT))
+  if (!firstSpecies) return undefined
+  if (!isGroup(limit)) {
+    const height = Math.min(freeHeight, PICTURE_MAX_HEIGHT)
+    return height < PICTURE_MIN_HEIGHT ? undefined : createIllustration(canvas, firstSpecies.id, height)
+  }
 
-  const grids = [2, 3, 4].map(maxColumnCount => {
+  const grids = [1, 2, 3, 4].map(maxColumnCount => {
     const cells = drawnSpecies.map(species =>
       createStack([
         createIllustration(canvas, species.id, PICTURE_MAX_HEIGHT / maxColumnCount - GAP / 2),
@@ -131,8 +139,9 @@ function createPicture(canvas: Canvas, limit: SpeciesLimit, freeHeight: number):
   return grids.find(grid => grid.measure(CONTENT_WIDTH) <= freeHeight)
 }
 
-function addThumbnail(canvas: Canvas, { species: [species, ...others] }: SpeciesLimit, title: Element): Element {
-  if (!species || others.length > 0 || !canvas.hasIllustration(species.id)) return title
+function addThumbnail(canvas: Canvas, limit: SpeciesLimit, title: Element): Element {
+  const [species] = limit.species
+  if (!species || isGroup(limit) || !canvas.hasIllustration(species.id)) return title
   const thumbnail = createIllustration(canvas, species.id, THUMBNAIL_WIDTH / 2)
   return createRow([{ element: title }, { element: thumbnail, width: THUMBNAIL_WIDTH }])
 }

@@ -6,7 +6,7 @@ import { COLORS, TEXT } from './style'
 
 // Paths are on a 200 × 84 grid, with the fish's head to the left.
 const GRID = { width: 200, height: 84, tapeY: 77 }
-const DIAGRAM_WIDTH = 176
+const DIAGRAM_WIDTH = 140
 
 type Fish = { body: string; fins: string; gill: string; eye: [x: number, y: number] }
 

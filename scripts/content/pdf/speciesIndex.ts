@@ -1,6 +1,6 @@
 import type { Species } from '@/domain/species/species'
 
-import { findPrimaryLimit, isProhibited, listSections, type SpeciesLimit } from '../regulations/limits'
+import { isGroup, isProhibited, listPrimarySpecies, listSections, type SpeciesLimit } from '../regulations/limits'
 import type { Canvas } from './Canvas'
 import { createHeading, createIllustration, createTitle } from './components'
 import type { Chapter } from './drawDocument'
@@ -19,7 +19,10 @@ export const TILE_COLUMN_COUNT = 3
 
 const TILE_PICTURE_HEIGHT = 44
 
-type IndexEntry = { name: string; limit: SpeciesLimit; species?: Species }
+// A group's tile shows several members, so that no single drawing stands for the group.
+const TILE_MAX_PICTURE_COUNT = 4
+
+type IndexEntry = { name: string; limit: SpeciesLimit; picturedSpecies: Species[] }
 
 export function getLimitAnchor(limit: SpeciesLimit): string {
   return `limit:${limit.name}`
@@ -34,10 +37,11 @@ export function formatSpeciesName({ commonName }: Species): string {
   return commonName.charAt(0) + commonName.slice(1).toLowerCase()
 }
 
-export function createLimitTile(canvas: Canvas, { name, limit, species = limit.species[0] }: IndexEntry): Element {
-  const hasPicture = species && canvas.hasIllustration(species.id)
+export function createLimitTile(canvas: Canvas, { name, limit, picturedSpecies }: IndexEntry): Element {
+  const drawnSpecies = picturedSpecies.filter(species => canvas.hasIllustration(species.id))
+  const hasPicture = drawnSpecies.length > 0
   const content = createStack([
-    hasPicture && createIllustration(canvas, species.id, TILE_PICTURE_HEIGHT),
+    hasPicture && createTilePicture(canvas, drawnSpecies),
     createText(canvas, name, { ...TEXT.strong, size: 12, align: 'center' }),
     isProhibited(limit) && createText(canvas, 'Prohibited', { ...TEXT.label, color: COLORS.error, align: 'center' })
   ])
@@ -49,6 +53,12 @@ export function createLimitTile(canvas: Canvas, { name, limit, species = limit.s
     padding: 4,
     link
   })
+}
+
+function createTilePicture(canvas: Canvas, drawnSpecies: Species[]): Element {
+  const columnCount = Math.min(drawnSpecies.length, 2)
+  const cells = drawnSpecies.map(species => createIllustration(canvas, species.id, TILE_PICTURE_HEIGHT / columnCount))
+  return centerVertically(createStack(createGridRows(cells, columnCount)), TILE_PICTURE_HEIGHT)
 }
 
 export function createSpeciesIndex(canvas: Canvas, limits: SpeciesLimit[], agencyName: string): Chapter {
@@ -80,18 +90,16 @@ export function createSpeciesIndex(canvas: Canvas, limits: SpeciesLimit[], agenc
   }
 }
 
-/** A group's own entry, and one for each member that the group's name does not give away. */
+/** A group's own entry, and one for each member under the name that the fish guide uses. */
 function listEntries(limits: SpeciesLimit[], limit: SpeciesLimit): IndexEntry[] {
-  const groupWords = limit.name.toLowerCase().split(/\W+/)
-  const unnamedMembers = limit.species.filter(
-    species =>
-      limit.species.length > 1 &&
-      findPrimaryLimit(limits, species) === limit &&
-      !groupWords.includes(species.commonName.toLowerCase().split(' ')[0] ?? '')
-  )
+  const primarySpecies = listPrimarySpecies(limits, limit)
+  const limitEntry = { name: limit.name, limit, picturedSpecies: primarySpecies.slice(0, TILE_MAX_PICTURE_COUNT) }
+  if (!isGroup(limit)) return [limitEntry]
 
-  return [
-    { name: limit.name, limit },
-    ...unnamedMembers.map(species => ({ name: formatSpeciesName(species), limit, species }))
-  ]
+  const memberEntries = primarySpecies.map(species => ({
+    name: formatSpeciesName(species),
+    limit,
+    picturedSpecies: [species]
+  }))
+  return memberEntries.some(entry => entry.name === limit.name) ? memberEntries : [limitEntry, ...memberEntries]
 }

@@ -1,7 +1,7 @@
 import type { CatalogEntry } from '../catalog'
 import { ContentError } from '../ContentError'
 import type { GeneralRules } from '../regulations/generalRules'
-import { findPrimaryLimit, listSections, type SpeciesLimit } from '../regulations/limits'
+import { listPrimarySpecies, listSections, type SpeciesLimit } from '../regulations/limits'
 import type { Canvas } from './Canvas'
 import { createLinkButton } from './components'
 import { createCoverHeader } from './cover'
@@ -22,7 +22,7 @@ const COVER_LINKS = [
   { label: 'Where rules apply', anchor: GENERAL_ANCHORS.boundary },
   { label: 'Licenses and gear', anchor: GENERAL_ANCHORS.topics },
   { label: 'How to measure', anchor: GENERAL_ANCHORS.measuring },
-  { label: 'Official links', anchor: GENERAL_ANCHORS.sources }
+  { label: 'Official links', anchor: GENERAL_ANCHORS.links }
 ]
 
 type RegulationsInput = {
@@ -53,9 +53,7 @@ export async function typesetRegulations(
   ])
 
   const speciesPages = limits.flatMap(limit =>
-    limit.species
-      .filter(species => findPrimaryLimit(limits, species) === limit)
-      .map(species => [species.id, canvas.getPageNumber(getLimitAnchor(limit))])
+    listPrimarySpecies(limits, limit).map(species => [species.id, canvas.getPageNumber(getLimitAnchor(limit))])
   )
   return { bytes, speciesPages: Object.fromEntries(speciesPages) }
 }
@@ -64,7 +62,7 @@ function createCover(canvas: Canvas, { entry, general, limits }: RegulationsInpu
   const featuredTiles = general.featured.map(name => {
     const limit = limits.find(candidate => candidate.name.toLowerCase() === name.toLowerCase())
     if (!limit) throw new ContentError(`${entry.id}: general.yaml, key featured: "${name}" is not a name in limits.csv`)
-    return createLimitTile(canvas, { name, limit })
+    return createLimitTile(canvas, { name, limit, picturedSpecies: limit.species.slice(0, 1) })
   })
   const sectionButtons = listSections(limits).map(section => {
     const label = createText(canvas, section, { ...TEXT.strong, size: 12.5, color: COLORS.surface, align: 'center' })

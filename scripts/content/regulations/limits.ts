@@ -39,6 +39,7 @@ const limitCellsSchema = z.object({
   aggregate: textCell,
   season: textCell,
   harvest_prohibited: createKeywordCell(['true', 'false']).transform(keyword => keyword === 'true'),
+  caution: textCell,
   rules: listCell,
   sources_differ: textCell,
   source_remarks: textCell,
@@ -77,6 +78,11 @@ export function listSections(limits: SpeciesLimit[]): string[] {
   return [...new Set(limits.map(limit => limit.section))]
 }
 
+/** A name such as "Coney and graysby" is a group even when the guide has only one of its members. */
+export function isGroup({ name, species }: SpeciesLimit): boolean {
+  return species.length > 1 || name.includes(' and ')
+}
+
 export function isProhibited(limit: SpeciesLimit): boolean {
   return limit.rows.every(row => row.harvest_prohibited)
 }
@@ -84,6 +90,11 @@ export function isProhibited(limit: SpeciesLimit): boolean {
 /** The limit that names the species most specifically: its own before that of a group. */
 export function findPrimaryLimit(limits: SpeciesLimit[], species: Species): SpeciesLimit | undefined {
   return limits.filter(limit => limit.species.includes(species)).sort((a, b) => a.species.length - b.species.length)[0]
+}
+
+/** The species whose primary limit is `limit`. */
+export function listPrimarySpecies(limits: SpeciesLimit[], limit: SpeciesLimit): Species[] {
+  return limit.species.filter(species => findPrimaryLimit(limits, species) === limit)
 }
 
 function findInconsistency(row: LimitRow, limit: SpeciesLimit): [column: string, reason: string] | undefined {

@@ -19,6 +19,7 @@ const DEFAULT_ROW = {
   aggregate: '',
   season: 'Open all year',
   harvest_prohibited: 'false',
+  caution: '',
   rules: '',
   sources_differ: '',
   source_remarks: '',
