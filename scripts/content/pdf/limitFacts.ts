@@ -75,10 +75,9 @@ function createFactLine(canvas: Canvas, fact: Fact, style: TextStyle): Element {
   const season = fact.kind === 'season' ? parseSeason(fact.value) : undefined
   // Aligns the label's baseline with the value's.
   const label = createStack([createFigure(style.size - TEXT.label.size), createText(canvas, fact.label, TEXT.label)])
-  // One date range or clause a line, so that no range is split.
-  const text = season
-    ? fact.value.replaceAll(' and ', ' and\n')
-    : [fact.value, fact.detail].join(' ').trim().replaceAll('; ', ';\n')
+  const lineText = [fact.value, fact.detail].join(' ').trim()
+  // One date range a line, so that no range is split.
+  const text = season ? lineText.replaceAll(' and ', ' and\n') : lineText.replaceAll(/; (?=\d)/g, ';\n')
   const value = createText(canvas, text, { ...style, color: getValueColor(fact) })
   const line = createRow([{ element: label, width: LABEL_WIDTH }, { element: value }], 4)
 
