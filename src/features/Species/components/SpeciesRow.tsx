@@ -10,7 +10,7 @@ import type { SpeciesSearchResult } from '@/domain/species/speciesSearch'
 import { useIsLargeText } from '@/hooks/useTextScale'
 import { createStylesHook, useColors } from '@/hooks/useTheme'
 
-export function SpeciesRow({ result: { species, matchedName } }: { result: SpeciesSearchResult }): ReactElement {
+export function SpeciesRow({ species, matchedName }: SpeciesSearchResult): ReactElement {
   const router = useRouter()
   const colors = useColors()
   const styles = useStyles()
