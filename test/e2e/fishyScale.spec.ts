@@ -180,6 +180,14 @@ test.describe('in the sheet', () => {
   })
 })
 
+test('the drawing of a slender fish does not cover the species button', async ({ page }) => {
+  await openApp(page, '/fishy-scale?speciesId=smalltooth-sawfish')
+
+  await chooseSpecies(page, 'Red Drum')
+
+  await expect(page.getByRole('button', { name: 'Red Drum, change species' })).toBeVisible()
+})
+
 for (const textScale of ['1', '2'] as const) {
   test(`the readout and Save are in view at 320 × 568 with text scale ${textScale}`, async ({ page }) => {
     await page.setViewportSize({ width: 320, height: 568 })

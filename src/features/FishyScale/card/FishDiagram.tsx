@@ -6,20 +6,17 @@ import Svg, { Defs, Path, RadialGradient, Rect, Stop } from 'react-native-svg'
 import { Text } from '@/components/Text'
 import { SPACING } from '@/constants/theme'
 import type { WeighedSpecies } from '@/domain/weight/weighedSpecies'
-import { createStylesHook, useColors } from '@/hooks/useTheme'
+import { useColors } from '@/hooks/useTheme'
 
 import { getDrawing } from '../getDrawing'
 import { LENGTH_TYPE_LABELS } from '../lengthTypeLabels'
-import { layOutDiagram, LENGTH_BAND_HEIGHT, type DiagramLayout, type Size } from './layOutDiagram'
-
-const END_CAP_HEIGHT = 12
+import { END_CAP_HEIGHT, layOutDiagram, type DiagramLayout, type Size } from './layOutDiagram'
 
 // How far the girth tape bows toward the tail, as a fraction of the body's depth.
 const GIRTH_BOW = 0.22
 
 /** The fish with its length and girth lines. It fills the height that its parent leaves. */
 export function FishDiagram({ species }: { species: WeighedSpecies }): ReactElement {
-  const styles = useStyles()
   const [size, setSize] = useState<Size | null>(null)
   const { image, geometry } = getDrawing(species.id)
   const { name, span } = LENGTH_TYPE_LABELS[species.lengthType]
@@ -42,16 +39,9 @@ export function FishDiagram({ species }: { species: WeighedSpecies }): ReactElem
           <Glow />
           <Image source={image} contentFit="contain" accessibilityLabel="" style={[styles.image, layout.imageFrame]} />
           <TapeLines layout={layout} />
-          <View
-            style={[
-              styles.captionBand,
-              { left: layout.length.startX, width: layout.length.endX - layout.length.startX }
-            ]}
-          >
-            <Text variant="secondaryStrong" color="tape" maxScale={1} style={styles.caption}>
-              {span}
-            </Text>
-          </View>
+          <Text variant="secondaryStrong" color="tape" maxScale={1} style={styles.caption}>
+            {span}
+          </Text>
         </>
       )}
     </View>
@@ -61,7 +51,6 @@ export function FishDiagram({ species }: { species: WeighedSpecies }): ReactElem
 /** Lifts dark backs and fins off the navy card. */
 function Glow(): ReactElement {
   const colors = useColors()
-  const styles = useStyles()
   const gradientId = useId()
 
   return (
@@ -103,18 +92,10 @@ function TapeLines({ layout: { length, girth } }: { layout: DiagramLayout }): Re
   )
 }
 
-const useStyles = createStylesHook(colors =>
-  StyleSheet.create({
-    diagram: { flexGrow: 1, marginHorizontal: SPACING.lg, marginTop: SPACING.md, minHeight: 72 },
-    glow: { bottom: SPACING.sm, left: -SPACING.xxl, position: 'absolute', right: -SPACING.xxl, top: -SPACING.md },
-    image: { position: 'absolute' },
-    captionBand: {
-      alignItems: 'center',
-      bottom: 0,
-      height: LENGTH_BAND_HEIGHT,
-      justifyContent: 'center',
-      position: 'absolute'
-    },
-    caption: { backgroundColor: colors.header, paddingHorizontal: SPACING.sm }
-  })
-)
+const styles = StyleSheet.create({
+  // The canvas of a slender fish overflows this frame, and would take the touches of the species row above.
+  diagram: { flexGrow: 1, marginHorizontal: SPACING.lg, marginTop: SPACING.md, minHeight: 72, pointerEvents: 'none' },
+  glow: { bottom: SPACING.sm, left: -SPACING.xxl, position: 'absolute', right: -SPACING.xxl, top: -SPACING.md },
+  image: { position: 'absolute' },
+  caption: { bottom: 0, left: 0, position: 'absolute', right: 0, textAlign: 'center' }
+})

@@ -1,8 +1,10 @@
 import { DRAWING_CANVAS, type DrawingGeometry } from '@/domain/species/drawingGeometry'
 import type { LengthType } from '@/domain/species/species'
 
-// The band under the fish that holds the length line and its caption.
-export const LENGTH_BAND_HEIGHT = 24
+// Holds the length line, and below it the caption, which can be wider than a deep-bodied fish.
+export const LENGTH_BAND_HEIGHT = 28
+
+export const END_CAP_HEIGHT = 10
 
 export type Size = { width: number; height: number }
 
@@ -26,7 +28,7 @@ export function layOutDiagram(geometry: DrawingGeometry, lengthType: LengthType,
     length: {
       startX: getX(lengthType === 'lowerJawFork' ? geometry.lowerJawX : geometry.snoutX),
       endX: getX(lengthType === 'total' ? geometry.tailTipX : geometry.forkX),
-      y: size.height - LENGTH_BAND_HEIGHT / 2
+      y: fishAreaHeight + END_CAP_HEIGHT / 2
     },
     girth: { x: getX(geometry.girth.x), topY: getY(geometry.girth.topY), bottomY: getY(geometry.girth.bottomY) }
   }
