@@ -1,7 +1,14 @@
 import type { Species } from '@/domain/species/species'
 import type { SpeciesSearchIndex, SpeciesSearchResult } from '@/domain/species/speciesSearch'
 
-import { buildNameIndex, findExactMatches, findFuzzyMatches, type NameIndex, type NameMatches } from './nameIndex'
+import {
+  buildNameIndex,
+  findExactMatches,
+  findFuzzyMatches,
+  findMisspelledCommonNames,
+  type NameIndex,
+  type NameMatches
+} from './nameIndex'
 import { splitWords } from './searchTerms'
 
 // About three times the longest name. A longer query matches nothing and is not tokenized.
@@ -52,11 +59,20 @@ function findQueryMatches(index: NameIndex, words: string[]): NameMatches {
     findFirstMatches([() => findExactMatches(index, [word]), () => findFuzzyMatches(index, [word])])
   if (words.length === 1) return intersectMatches(words, findWordMatches)
 
+  function findUnorderedMatches(): NameMatches {
+    const matches = intersectMatches(words, word => findExactMatches(index, [word]))
+
+    // A typo can spell a prefix of another name: "silv snapper" matches "silver snapper", but means Silk Snapper.
+    return matches.size === 0 ? matches : new Map([...matches, ...findMisspelledCommonNames(index, words)])
+  }
+
   return findFirstMatches([
     () => findExactMatches(index, words),
-    () => intersectMatches(words, word => findExactMatches(index, [word])),
+    findUnorderedMatches,
     () => findFuzzyMatches(index, words),
-    () => intersectMatches(words, findWordMatches)
+    () => intersectMatches(words, findWordMatches),
+    // As in "tuna fish".
+    () => (words.at(-1) === 'fish' ? findQueryMatches(index, words.slice(0, -1)) : new Map())
   ])
 }
 
@@ -81,7 +97,7 @@ export function createSpeciesSearchIndex(speciesList: Species[]): SpeciesSearchI
     entries.forEach(({ species, sortKey }, speciesIndex) => {
       const match = matches.get(speciesIndex)
       if (!match) return
-      // Within a rank, a common name that contains the phrase comes first: "trout" lists seatrouts before a catfish.
+      // Within a rank, a common name that contains the phrase comes first: "grunt" lists White Grunt before Pigfish.
       const results = (resultsByRank[2 * match.rank + (sortKey.includes(phrase) ? 0 : 1)] ??= [])
       results.push({ species, matchedName: match.isCommonNameMatch ? null : match.otherName })
     })

@@ -2,7 +2,7 @@ import SearchableMap from 'minisearch/SearchableMap'
 
 import type { Species } from '@/domain/species/species'
 
-import { isFuzzyPrefix, listTermForms, listTranspositions, splitWords } from './searchTerms'
+import { isFuzzyPrefix, listTermForms, listTranspositions, splitNameWords } from './searchTerms'
 
 // Lower ranks sort first. A match's rank is the sum of one value from each table.
 const TERM_RANKS = { wholeName: 0, wholeWords: 3, prefix: 6 }
@@ -29,7 +29,7 @@ export function buildNameIndex(speciesList: Species[]): NameIndex {
   const postingsByTerm = new Map<string, Posting[]>()
 
   function addName(speciesIndex: number, name: string, nameRank: number): void {
-    const words = splitWords(name)
+    const words = splitNameWords(name)
     for (let start = 0; start < words.length; start++) {
       let term = ''
       for (let end = start; end < words.length; end++) {
@@ -43,6 +43,10 @@ export function buildNameIndex(speciesList: Species[]): NameIndex {
 
   speciesList.forEach((species, speciesIndex) => {
     addName(speciesIndex, species.commonName, NAME_RANKS.common)
+    // "Great Hammerhead" does not contain the word that anglers add to it.
+    if (species.category === 'shark' && !/shark/i.test(species.commonName)) {
+      addName(speciesIndex, `${species.commonName} shark`, NAME_RANKS.common)
+    }
     species.otherNames.forEach(name => addName(speciesIndex, name, NAME_RANKS.other))
     addName(speciesIndex, species.scientificName, NAME_RANKS.scientific)
   })
@@ -94,4 +98,11 @@ export function findFuzzyMatches(index: NameIndex, words: string[]): NameMatches
   }
 
   return matches
+}
+
+/** The fuzzy matches of a whole common name. */
+export function findMisspelledCommonNames(index: NameIndex, words: string[]): NameMatches {
+  const matches = [...findFuzzyMatches(index, words)]
+
+  return new Map(matches.filter(([, { rank }]) => rank === TERM_RANKS.wholeName + NAME_RANKS.common))
 }

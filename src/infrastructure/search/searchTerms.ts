@@ -9,8 +9,16 @@ const PLURAL_RULES: [RegExp, string][] = [
   [/^(.{2,})ies$/, '$1y']
 ]
 
+// A group's name that ends a compound word: "seatrout", "amberjack", "stingray", but not "gray".
+const COMPOUND_WORD = /([a-z]{3})(trout|jack|ray)\b/gi
+
 export function splitWords(text: string): string[] {
   return text.toLowerCase().normalize('NFD').replace(IGNORED_CHARACTERS, '').match(WORD_PATTERN) ?? []
+}
+
+/** Like `splitWords`, and also splits compound words, so that "ray" finds a stingray. */
+export function splitNameWords(name: string): string[] {
+  return splitWords(name.replace(COMPOUND_WORD, '$1 $2'))
 }
 
 /** Joins `words` into one term, followed by each singular form that its last word may have. */
