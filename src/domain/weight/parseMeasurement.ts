@@ -6,7 +6,7 @@ import { snapToStep, type MeasurementRange } from './measurements'
 const MAX_TEXT_LENGTH = 40
 
 const VULGAR_FRACTION = /[¼-¾⅐-⅞]/g
-const INCH_SUFFIX = /\s*(?:in\.?|inch|inches|["”]|''|′′)$/
+const INCH_SUFFIX = /\s*(?:in\.?|inch|inches|["“”]|['‘’′]{2})$/
 const CENTIMETER_SUFFIX = /\s*(?:cm|centimet(?:er|re)s?)$/
 const DECIMAL_NUMBER = /^[-−]?(?:\d+[.,]?\d*|[.,]\d+)$/
 const MIXED_NUMBER = /^(?:(\d+)[\s-]+)?(\d+)\s*[/⁄]\s*(\d+)$/
@@ -49,7 +49,7 @@ export function parseMeasurement(text: string, range: MeasurementRange, units: U
     value < getDisplayedValue(range.minIn, quantity.units) ||
     value > getDisplayedValue(range.maxIn, quantity.units)
   ) {
-    return { error: `That’s off the dial. The range is ${formatMeasurementRange(range, units)}.` }
+    return { error: `The dial covers ${formatMeasurementRange(range, units)}.` }
   }
 
   const inches = snapToStep(quantity.units === 'metric' ? value / CENTIMETERS_PER_INCH : value)

@@ -24,6 +24,8 @@ describe('parseMeasurement', () => {
     '27½"',
     '27.5”',
     '27.5″',
+    '27.5 “',
+    '27.5’’',
     '27.5 Inches',
     '２７.５'
   ])('reads "%s" as 27.5 in', text => {
