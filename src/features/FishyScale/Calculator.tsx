@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { ScrollView } from 'react-native-gesture-handler'
+import { useStore } from 'zustand'
 
 import { SPACING } from '@/constants/theme'
 import { getWeightLb } from '@/domain/estimates/catchEstimate'
@@ -13,22 +14,22 @@ import { WeighingCard } from './card/WeighingCard'
 import { MeasurementDials } from './dial/MeasurementDials'
 import { SaveEstimateButton } from './SaveEstimateButton'
 import { useIsCompactLayout } from './layoutHooks'
-import { useWeighing } from './useWeighing'
+import { useWeighingStore } from './weighingStore'
 
 /** The readout and Save are always in view; what lies between them scrolls when it does not fit. */
 export function Calculator({ initialSpecies }: { initialSpecies: WeighedSpecies }): ReactElement {
   const isCompact = useIsCompactLayout()
   const isLargeText = useIsLargeText()
-  const [weighing, updateWeighing] = useWeighing({ species: initialSpecies, ...DEFAULT_MEASUREMENTS })
-  const links = <CalculatorLinks lengthType={weighing.species.lengthType} />
+  const weighingStore = useWeighingStore({ species: initialSpecies, ...DEFAULT_MEASUREMENTS })
+  const lengthType = useStore(weighingStore, weighing => weighing.species.lengthType)
+  const links = <CalculatorLinks lengthType={lengthType} />
 
   return (
     <View style={styles.calculator}>
       <WeighingCard
-        species={weighing.species}
-        weightLb={getWeightLb(weighing)}
+        weighingStore={weighingStore}
+        selectWeightLb={getWeightLb}
         hasDiagram={!isCompact}
-        onSpeciesChange={species => updateWeighing({ species })}
         style={[styles.inset, !isCompact && styles.expanded]}
       />
       <ScrollView
@@ -37,11 +38,11 @@ export function Calculator({ initialSpecies }: { initialSpecies: WeighedSpecies 
         style={!isCompact && styles.fitted}
         contentContainerStyle={[styles.dials, isCompact && styles.compactDials]}
       >
-        <MeasurementDials weighing={weighing} visibleRowCount={isCompact ? 3 : 5} onChange={updateWeighing} />
+        <MeasurementDials weighingStore={weighingStore} visibleRowCount={isCompact ? 3 : 5} />
         {isLargeText && links}
       </ScrollView>
       <View style={[styles.inset, isLargeText && styles.bottomGap]}>
-        <SaveEstimateButton weighing={weighing} />
+        <SaveEstimateButton weighingStore={weighingStore} />
         {!isLargeText && links}
       </View>
     </View>

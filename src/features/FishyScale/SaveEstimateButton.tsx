@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
 
 import { Button } from '@/components/Button'
 import { Notice } from '@/components/Notice'
@@ -9,20 +10,22 @@ import { Text } from '@/components/Text'
 import { RADIUS, SPACING } from '@/constants/theme'
 import { useEstimates } from '@/contexts/estimates'
 import { useServices } from '@/contexts/services'
-import type { Weighing } from '@/domain/estimates/catchEstimate'
 import { areMeasurementsValid } from '@/domain/weight/measurements'
 import { createStylesHook, useColors } from '@/hooks/useTheme'
+
+import type { WeighingStore } from './weighingStore'
 
 // The confirmation replaces the button for this long, which also absorbs the second tap of a double tap.
 const CONFIRMATION_DURATION_MS = 2000
 
 const CONFIRMATION = 'Saved to My estimates'
 
-export function SaveEstimateButton({ weighing }: { weighing: Weighing }): ReactElement {
+export function SaveEstimateButton({ weighingStore }: { weighingStore: WeighingStore }): ReactElement {
   const colors = useColors()
   const styles = useStyles()
   const { haptics } = useServices()
   const { saveEstimate } = useEstimates()
+  const isValid = useStore(weighingStore, areMeasurementsValid)
   const [status, setStatus] = useState<'idle' | 'saved' | 'failed'>('idle')
   // A ref, because two taps can arrive before the next render.
   const isLocked = useRef(false)
@@ -41,7 +44,7 @@ export function SaveEstimateButton({ weighing }: { weighing: Weighing }): ReactE
     if (isLocked.current) return
     isLocked.current = true
     try {
-      await saveEstimate(weighing)
+      await saveEstimate(weighingStore.getState())
     } catch {
       isLocked.current = false
       setStatus('failed')
@@ -68,7 +71,7 @@ export function SaveEstimateButton({ weighing }: { weighing: Weighing }): ReactE
       {status === 'failed' && (
         <Notice tone="error" icon={CircleAlert} message="Not saved. Free some space and try again." />
       )}
-      <Button label="Save estimate" isDisabled={!areMeasurementsValid(weighing)} onPress={saveWeighing} />
+      <Button label="Save estimate" isDisabled={!isValid} onPress={saveWeighing} />
     </View>
   )
 }

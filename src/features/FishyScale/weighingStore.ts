@@ -1,12 +1,13 @@
-import { useReducer } from 'react'
+import { useState } from 'react'
+import { createStore, type StoreApi } from 'zustand'
 
 import type { Weighing } from '@/domain/estimates/catchEstimate'
 
-function mergeChanges(weighing: Weighing, changes: Partial<Weighing>): Weighing {
-  return { ...weighing, ...changes }
-}
+export type WeighingStore = StoreApi<Weighing>
 
-/** The updater keeps its identity, so a step of one dial does not rebuild the gestures of either. */
-export function useWeighing(initialWeighing: Weighing): [Weighing, (changes: Partial<Weighing>) => void] {
-  return useReducer(mergeChanges, initialWeighing)
+/** A store rather than state, so that a dial step renders only that dial and the readout, not the whole screen. */
+export function useWeighingStore(initialWeighing: Weighing): WeighingStore {
+  const [store] = useState(() => createStore<Weighing>(() => initialWeighing))
+
+  return store
 }

@@ -4,37 +4,25 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert'
 import type { LucideIcon } from 'lucide-react-native'
 import { useState, type ReactElement } from 'react'
 import { Pressable, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
+import { useStore } from 'zustand'
 
 import { Text } from '@/components/Text'
 import { MIN_TARGET_SIZE, PRESSED_OPACITY, RADIUS, SPACING } from '@/constants/theme'
-import type { WeighedSpecies } from '@/domain/weight/weighedSpecies'
 import { useIsLargeText } from '@/hooks/useTextScale'
 import { createStylesHook, useColors } from '@/hooks/useTheme'
 
 import { SpeciesPicker } from '../picker/SpeciesPicker'
 import { FishDiagram } from './FishDiagram'
-import { WeightReadout } from './WeightReadout'
+import { WeightReadout, type WeightReadoutProps } from './WeightReadout'
 
-type WeighingCardProps = {
-  species: WeighedSpecies
-  /** Null when the girth exceeds the length. */
-  weightLb: number | null
-  hasDiagram: boolean
-  onSpeciesChange: (species: WeighedSpecies) => void
-  style?: StyleProp<ViewStyle>
-}
+type WeighingCardProps = WeightReadoutProps & { hasDiagram: boolean; style?: StyleProp<ViewStyle> }
 
-export function WeighingCard({
-  species,
-  weightLb,
-  hasDiagram,
-  onSpeciesChange,
-  style
-}: WeighingCardProps): ReactElement {
+export function WeighingCard({ weighingStore, selectWeightLb, hasDiagram, style }: WeighingCardProps): ReactElement {
   const colors = useColors()
   const styles = useStyles()
   const isLargeText = useIsLargeText()
   const [isPickerOpen, setIsPickerOpen] = useState(false)
+  const species = useStore(weighingStore, weighing => weighing.species)
   const isProtected = species.protection === 'everywhere'
 
   return (
@@ -56,7 +44,7 @@ export function WeighingCard({
         <ChevronDown color={colors.onHeaderSecondary} size={20} />
       </Pressable>
       {hasDiagram && <FishDiagram species={species} />}
-      <WeightReadout weightLb={weightLb} />
+      <WeightReadout weighingStore={weighingStore} selectWeightLb={selectWeightLb} />
       {(species.isWeightRough || isProtected) && (
         <View style={styles.cautions}>
           {species.isWeightRough && <Caution icon={Info} message="Only a rough guess for this body shape." />}
@@ -68,7 +56,7 @@ export function WeighingCard({
           selectedId={species.id}
           onSelect={newSpecies => {
             setIsPickerOpen(false)
-            onSpeciesChange(newSpecies)
+            weighingStore.setState({ species: newSpecies })
           }}
           onClose={() => setIsPickerOpen(false)}
         />

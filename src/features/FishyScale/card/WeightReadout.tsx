@@ -1,21 +1,27 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
 
 import { Text } from '@/components/Text'
 import { SPACING } from '@/constants/theme'
 import { useSettings } from '@/contexts/settings'
+import type { Weighing } from '@/domain/estimates/catchEstimate'
 import { formatPoundsAndOunces, formatWeightParts } from '@/domain/weight/formatWeight'
 import { useColors } from '@/hooks/useTheme'
 
 import { useIsNarrowLayout } from '../layoutHooks'
+import type { WeighingStore } from '../weighingStore'
 
-type WeightReadoutProps = {
-  /** Null when the girth exceeds the length. */
-  weightLb: number | null
+export type WeightReadoutProps = {
+  weighingStore: WeighingStore
+  /** Returns null when the girth exceeds the length. */
+  selectWeightLb: (weighing: Weighing) => number | null
 }
 
-export function WeightReadout({ weightLb }: WeightReadoutProps): ReactElement {
+export function WeightReadout({ weighingStore, selectWeightLb }: WeightReadoutProps): ReactElement {
+  const weightLb = useStore(weighingStore, selectWeightLb)
+
   return (
     <View accessible role="status" aria-live="polite" testID="weight-readout" style={styles.readout}>
       {weightLb === null ? <InvalidMeasurements /> : <Weight weightLb={weightLb} />}

@@ -1,11 +1,12 @@
 import KeyboardIcon from 'lucide-react-native/icons/keyboard'
 import Minus from 'lucide-react-native/icons/minus'
 import Plus from 'lucide-react-native/icons/plus'
-import { useEffect, useRef, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native'
+import { useStore } from 'zustand'
 
 import { Text } from '@/components/Text'
-import { RADIUS } from '@/constants/theme'
+import { RADIUS, SPACING } from '@/constants/theme'
 import { useServices } from '@/contexts/services'
 import { useSettings } from '@/contexts/settings'
 import {
@@ -25,6 +26,8 @@ import {
 import type { SnappedMeasurement } from '@/domain/weight/parseMeasurement'
 import { createStylesHook } from '@/hooks/useTheme'
 
+import { useIsNarrowLayout } from '../layoutHooks'
+import type { WeighingStore } from '../weighingStore'
 import { DialButton } from './DialButton'
 import type { VisibleRowCount } from './drumGeometry'
 import { MeasurementEntryDialog } from './MeasurementEntryDialog'
@@ -33,45 +36,57 @@ import { Wheel } from './Wheel'
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }, { name: 'activate' }]
 
+const MEASUREMENT_FIELDS = { length: 'lengthIn', girth: 'girthIn' } as const
+
 type DialProps = {
+  /** Only this dial may write its dimension: the wheel does not follow other changes. */
+  weighingStore: WeighingStore
   dimension: Dimension
   label: string
-  /** Must change only through `onChange`: the wheel does not follow other changes. */
-  inches: number
   visibleRowCount: VisibleRowCount
-  hasEntryButton: boolean
-  onChange: (inches: number) => void
 }
 
-export function Dial({ dimension, label, inches, visibleRowCount, hasEntryButton, onChange }: DialProps): ReactElement {
+export function Dial({ weighingStore, dimension, label, visibleRowCount }: DialProps): ReactElement {
   const styles = useStyles()
+  const { haptics } = useServices()
   const { units } = useSettings()
+  // Without the button, a tap on the value still opens typed entry.
+  const hasEntryButton = !useIsNarrowLayout()
+  const field = MEASUREMENT_FIELDS[dimension]
+  const inches = useStore(weighingStore, weighing => weighing[field])
   const [isEntryOpen, setIsEntryOpen] = useState(false)
   const [snappedIn, setSnappedIn] = useState<number | null>(null)
   const range = MEASUREMENT_RANGES[dimension]
   const stepCount = getStepCount(range)
   const selectedIndex = getStepIndex(range, inches)
   const openEntry = (): void => setIsEntryOpen(true)
+
+  function storeInches(newInches: number): void {
+    if (newInches === weighingStore.getState()[field]) return
+    weighingStore.setState({ [field]: newInches })
+    haptics.playTick()
+  }
+
   const wheel = useWheel({
     testId: dimension,
     initialIndex: selectedIndex,
     stepCount,
     visibleRowCount,
-    onSelect: stepIndex => onChange(getStepInches(range, stepIndex)),
+    onSelect: stepIndex => storeInches(getStepInches(range, stepIndex)),
     onSelectedRowTap: openEntry
   })
-  useTickOnChange(inches)
 
   // The snap notice lasts until the dial next moves.
   if (snappedIn !== null && snappedIn !== inches) setSnappedIn(null)
 
   function selectInches(newInches: number): void {
     wheel.scrollToIndex(getStepIndex(range, newInches))
-    onChange(newInches)
+    storeInches(newInches)
   }
 
-  const increment = (): void => selectInches(addSteps(range, inches, 1))
-  const decrement = (): void => selectInches(addSteps(range, inches, -1))
+  // These read the store, not `inches`, so that the buttons do not render on every step.
+  const increment = (): void => selectInches(addSteps(range, weighingStore.getState()[field], 1))
+  const decrement = (): void => selectInches(addSteps(range, weighingStore.getState()[field], -1))
 
   function runAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
     if (actionName === 'increment') increment()
@@ -151,19 +166,9 @@ export function Dial({ dimension, label, inches, visibleRowCount, hasEntryButton
   )
 }
 
-function useTickOnChange(value: number): void {
-  const { haptics } = useServices()
-  const previousValue = useRef(value)
-
-  useEffect(() => {
-    if (previousValue.current !== value) haptics.playTick()
-    previousValue.current = value
-  }, [haptics, value])
-}
-
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
-    dial: { flex: 1, gap: 6 },
+    dial: { flex: 1, gap: SPACING.xs },
     centered: { textAlign: 'center' },
     snapNotice: {
       backgroundColor: colors.selected,

@@ -1,42 +1,23 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
 
 import { SPACING } from '@/constants/theme'
-import type { Weighing } from '@/domain/estimates/catchEstimate'
 
-import { useIsNarrowLayout } from '../layoutHooks'
 import { LENGTH_TYPE_LABELS } from '../lengthTypeLabels'
+import type { WeighingStore } from '../weighingStore'
 import { Dial } from './Dial'
 import type { VisibleRowCount } from './drumGeometry'
 
-type MeasurementDialsProps = {
-  weighing: Weighing
-  visibleRowCount: VisibleRowCount
-  onChange: (changes: Partial<Weighing>) => void
-}
+type MeasurementDialsProps = { weighingStore: WeighingStore; visibleRowCount: VisibleRowCount }
 
-export function MeasurementDials({ weighing, visibleRowCount, onChange }: MeasurementDialsProps): ReactElement {
-  // Without the button, a tap on the value still opens typed entry.
-  const hasEntryButton = !useIsNarrowLayout()
+export function MeasurementDials({ weighingStore, visibleRowCount }: MeasurementDialsProps): ReactElement {
+  const lengthLabel = useStore(weighingStore, weighing => LENGTH_TYPE_LABELS[weighing.species.lengthType].name)
 
   return (
     <View style={styles.dials}>
-      <Dial
-        dimension="length"
-        label={LENGTH_TYPE_LABELS[weighing.species.lengthType].name}
-        inches={weighing.lengthIn}
-        visibleRowCount={visibleRowCount}
-        hasEntryButton={hasEntryButton}
-        onChange={lengthIn => onChange({ lengthIn })}
-      />
-      <Dial
-        dimension="girth"
-        label="Girth"
-        inches={weighing.girthIn}
-        visibleRowCount={visibleRowCount}
-        hasEntryButton={hasEntryButton}
-        onChange={girthIn => onChange({ girthIn })}
-      />
+      <Dial weighingStore={weighingStore} dimension="length" label={lengthLabel} visibleRowCount={visibleRowCount} />
+      <Dial weighingStore={weighingStore} dimension="girth" label="Girth" visibleRowCount={visibleRowCount} />
     </View>
   )
 }

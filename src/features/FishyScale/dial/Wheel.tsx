@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 
-import { RADIUS } from '@/constants/theme'
+import { Text } from '@/components/Text'
+import { RADIUS, SPACING } from '@/constants/theme'
 import { createStylesHook, useColors } from '@/hooks/useTheme'
 
 import { getSlotStepIndex, WHEEL_HEIGHTS, type VisibleRowCount } from './drumGeometry'
@@ -27,28 +28,29 @@ export function Wheel({ controller, selectedIndex, visibleRowCount, unit, getLab
   const slotCount = visibleRowCount + OVERSCAN_ROW_COUNT
 
   return (
-    <GestureDetector gesture={controller.gesture}>
-      <View aria-hidden collapsable={false} style={[styles.wheel, { height: WHEEL_HEIGHTS[visibleRowCount] }]}>
-        <DrumShading />
-        {Array.from({ length: slotCount }, (_, slotIndex) => {
-          const stepIndex = getSlotStepIndex(slotIndex, slotCount, selectedIndex)
-
-          return (
-            <WheelRow
-              key={slotIndex}
-              position={controller.position}
-              slotIndex={slotIndex}
-              slotCount={slotCount}
-              label={getLabel(stepIndex)}
-              unit={stepIndex === selectedIndex ? unit : undefined}
-            />
-          )
-        })}
-        <View style={styles.selectionBand}>
-          <View style={styles.pointer} />
+    <View aria-hidden style={[styles.wheel, { height: WHEEL_HEIGHTS[visibleRowCount] }]}>
+      <DrumShading />
+      {Array.from({ length: slotCount }, (_, slotIndex) => (
+        <WheelRow
+          key={slotIndex}
+          position={controller.position}
+          slotIndex={slotIndex}
+          slotCount={slotCount}
+          label={getLabel(getSlotStepIndex(slotIndex, slotCount, selectedIndex))}
+        />
+      ))}
+      {/* A sibling of the rows: each render of a detector sends its gestures to the native side again. */}
+      <GestureDetector gesture={controller.gesture}>
+        <View collapsable={false} style={styles.touchArea}>
+          <View style={styles.selectionBand}>
+            <View style={styles.pointer} />
+            <Text variant="secondaryStrong" color="textSecondary" maxScale={1}>
+              {unit}
+            </Text>
+          </View>
         </View>
-      </View>
-    </GestureDetector>
+      </GestureDetector>
+    </View>
   )
 }
 
@@ -81,12 +83,16 @@ const useStyles = createStylesHook(colors =>
       overflow: 'hidden',
       userSelect: 'none'
     },
+    touchArea: { ...StyleSheet.absoluteFill, justifyContent: 'center' },
     selectionBand: {
+      alignItems: 'center',
       borderBottomWidth: 1.5,
       borderColor: colors.accent,
       borderTopWidth: 1.5,
+      flexDirection: 'row',
       height: WHEEL_ROW_HEIGHT + 4,
-      justifyContent: 'center',
+      justifyContent: 'space-between',
+      paddingRight: SPACING.sm,
       pointerEvents: 'none'
     },
     pointer: { backgroundColor: colors.accent, height: 3, width: 20 }

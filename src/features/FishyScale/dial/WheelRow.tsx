@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native'
 import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated'
 
 import { Text } from '@/components/Text'
-import { SPACING } from '@/constants/theme'
 import { createStylesHook } from '@/hooks/useTheme'
 
 import { getSlotStepIndex, projectRow } from './drumGeometry'
@@ -16,12 +15,10 @@ type WheelRowProps = {
   slotCount: number
   /** Undefined past either end of the range. */
   label?: string
-  /** Given for the selected row only. */
-  unit?: string
 }
 
 /** A recycled row. Its transform runs on the UI thread; React only changes its label while it is out of sight. */
-export function WheelRow({ position, slotIndex, slotCount, label, unit }: WheelRowProps): ReactElement {
+export function WheelRow({ position, slotIndex, slotCount, label }: WheelRowProps): ReactElement {
   const styles = useStyles()
 
   const rowStyle = useAnimatedStyle(() => {
@@ -43,12 +40,8 @@ export function WheelRow({ position, slotIndex, slotCount, label, unit }: WheelR
     <Animated.View style={[styles.row, rowStyle]}>
       {label !== undefined && <View style={styles.tick} />}
       <Animated.View style={[styles.label, labelStyle]}>
-        <View style={styles.side} />
         <Text testID="wheel-row" variant="title" maxScale={1} isTabular>
           {label}
-        </Text>
-        <Text variant="secondaryStrong" color="textSecondary" maxScale={1} numberOfLines={1} style={styles.side}>
-          {unit}
         </Text>
       </Animated.View>
     </Animated.View>
@@ -59,7 +52,6 @@ const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     row: { height: WHEEL_ROW_HEIGHT, justifyContent: 'center', left: 0, position: 'absolute', right: 0 },
     tick: { backgroundColor: colors.textSecondary, height: 2, left: 0, position: 'absolute', width: 12 },
-    label: { alignItems: 'baseline', flexDirection: 'row', gap: SPACING.xs },
-    side: { flex: 1 }
+    label: { alignItems: 'center' }
   })
 )

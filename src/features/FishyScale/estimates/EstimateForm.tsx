@@ -6,6 +6,7 @@ import { useController, useForm } from 'react-hook-form'
 import { StyleSheet, type TextInput } from 'react-native'
 import { GestureHandlerRootView, ScrollView } from 'react-native-gesture-handler'
 import { z } from 'zod'
+import { useStore } from 'zustand'
 
 import { BottomBar } from '@/components/BottomBar'
 import { Button } from '@/components/Button'
@@ -28,13 +29,17 @@ import {
   reviseEstimate,
   type CatchEstimate
 } from '@/domain/estimates/catchEstimate'
+import { areMeasurementsValid } from '@/domain/weight/measurements'
 
 import { WeighingCard } from '../card/WeighingCard'
 import { MeasurementDials } from '../dial/MeasurementDials'
 import { useIsCompactLayout } from '../layoutHooks'
-import { useWeighing } from '../useWeighing'
+import { useWeighingStore } from '../weighingStore'
 import { DeleteEstimateDialog } from './DeleteEstimateDialog'
 import { formatEstimateDate } from './formatEstimateDate'
+
+// A longer note scrolls inside its field, which therefore always fits above the keyboard.
+const NOTE_LINE_COUNT = 4
 
 const resolver = zodResolver(z.object({ note: noteSchema }))
 
@@ -44,7 +49,7 @@ export function EstimateForm({ estimate }: { estimate: CatchEstimate }): ReactEl
   const isCompact = useIsCompactLayout()
   const scrollRef = useRef<ScrollView>(null)
   const noteRef = useRef<TextInput>(null)
-  const [weighing, updateWeighing] = useWeighing({
+  const weighingStore = useWeighingStore({
     species: getEstimateSpecies(estimate, useSpecies()),
     lengthIn: estimate.lengthIn,
     girthIn: estimate.girthIn
@@ -52,12 +57,12 @@ export function EstimateForm({ estimate }: { estimate: CatchEstimate }): ReactEl
   const { control, handleSubmit } = useForm({ resolver, mode: 'onChange', defaultValues: { note: estimate.note } })
   const { field: noteField, fieldState: noteState } = useController({ control, name: 'note' })
   const [status, setStatus] = useState<'editing' | 'saveFailed' | 'confirmingDelete' | 'finished'>('editing')
-  const isWeighingChanged = !isSameWeighing(estimate, weighing)
-  const weightLb = isWeighingChanged ? getWeightLb(weighing) : estimate.weightLb
+  const isWeighingChanged = useStore(weighingStore, weighing => !isSameWeighing(estimate, weighing))
+  const isValid = useStore(weighingStore, areMeasurementsValid)
 
   async function saveChanges({ note }: { note: string }): Promise<void> {
     try {
-      await updateEstimate(reviseEstimate(estimate, weighing, note))
+      await updateEstimate(reviseEstimate(estimate, weighingStore.getState(), note))
       haptics.playSuccess()
       setStatus('finished')
     } catch {
@@ -87,18 +92,20 @@ export function EstimateForm({ estimate }: { estimate: CatchEstimate }): ReactEl
           contentContainerStyle={styles.content}
         >
           <WeighingCard
-            species={weighing.species}
-            weightLb={weightLb}
+            weighingStore={weighingStore}
+            selectWeightLb={weighing =>
+              isSameWeighing(estimate, weighing) ? estimate.weightLb : getWeightLb(weighing)
+            }
             hasDiagram={!isCompact}
-            onSpeciesChange={species => updateWeighing({ species })}
             style={!isCompact && styles.cardWithDiagram}
           />
-          <MeasurementDials weighing={weighing} visibleRowCount={3} onChange={updateWeighing} />
+          <MeasurementDials weighingStore={weighingStore} visibleRowCount={3} />
           <TextField
             ref={noteRef}
             label="Note"
             placeholder="Where, on what bait, with whom"
             multiline
+            numberOfLines={NOTE_LINE_COUNT}
             value={noteField.value}
             hint={`${noteField.value.trim().length} / ${MAX_NOTE_LENGTH}`}
             error={noteState.error?.message}
@@ -115,7 +122,7 @@ export function EstimateForm({ estimate }: { estimate: CatchEstimate }): ReactEl
           )}
           <Button
             label="Save changes"
-            isDisabled={weightLb === null}
+            isDisabled={!isValid}
             onPress={() => handleSubmit(saveChanges, () => scrollRef.current?.scrollToEnd())()}
           />
         </BottomBar>
