@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test'
-import which from 'which'
 
 import { CONTENT_PORT, CONTENT_URL, PREVIEW_PORT, PREVIEW_URL } from './test/e2e/addresses'
+import { getChromiumPath } from './test/e2e/getChromiumPath'
 
 // With PREVIEW_PORT set, the tests use the servers of a running `npm run dev`.
 const usesRunningServers = process.env.PREVIEW_PORT !== undefined
@@ -18,7 +18,7 @@ export default defineConfig({
     hasTouch: true,
     timezoneId: 'America/Chicago',
     actionTimeout: 30_000,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'), args: ['--disable-quic'] }
+    launchOptions: { executablePath: getChromiumPath(), args: ['--disable-quic'] }
   },
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
