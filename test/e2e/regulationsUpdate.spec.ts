@@ -37,7 +37,7 @@ test('after three months, on a slow connection that drops, an angler finds a new
 
     await page.unroute('**/manifest.json', abortRequest)
     await checkForUpdates(page)
-    await expect(card).toContainText(/New edition: Mar 1, 2031 · [\d.]+ [KM]B/)
+    await expect(card).toContainText(/Update: Mar 1, 2031 · [\d.]+ [KM]B/)
     await expect(page.getByText(/No update check since/)).toHaveCount(0)
   })
 
@@ -50,7 +50,7 @@ test('after three months, on a slow connection that drops, an angler finds a new
     await openTab('Home')
     await page.getByRole('button', { name: 'Regulations. Florida didn’t finish updating' }).click()
     await openFloridaRegulations(page)
-    await expect(page.getByText('The new edition didn’t download. This is the older one.')).toBeVisible()
+    await expect(page.getByText('The new edition didn’t download.')).toBeVisible()
   })
 
   await test.step('Retry resumes on the slow connection, and the viewer switches to the new edition', async () => {
@@ -68,6 +68,6 @@ test('after three months, on a slow connection that drops, an angler finds a new
     await page.getByRole('button', { name: 'Regulations. Florida ready offline' }).click()
     await expect(card).toContainText('Ready · Mar 1, 2031 edition')
     await openFloridaRegulations(page)
-    await expect(page.getByText(/new edition|No update check since/i)).toHaveCount(0)
+    await expect(page.getByText(/new(er)? edition|No update check since/i)).toHaveCount(0)
   })
 })

@@ -5,9 +5,9 @@ import type { DownloadFailure } from '@/domain/documents/libraryState'
 import type { PublishedDocument } from '@/domain/documents/manifest'
 import type { DownloadSummary } from '@/domain/documents/summarizeLibrary'
 
-export const REFERENCE_NOTICE = 'For reference only. The official agency text prevails.'
+export const REFERENCE_NOTICE = 'Reference only. Official agency text prevails.'
 
-export const ORIGIN_LABELS: Record<PublishedDocument['origin'], string> = {
+const ORIGIN_LABELS: Record<PublishedDocument['origin'], string> = {
   summary: 'Tailspot summary',
   agency: 'Agency document'
 }
@@ -44,6 +44,11 @@ export function formatBytes(byteCount: number): string {
 /** dayjs reads a date without a time as local, so an edition date is the same day in every time zone. */
 export function formatDate(isoDate: string): string {
   return dayjs(isoDate).format('MMM D, YYYY')
+}
+
+/** "Tailspot summary · Jul 1, 2026". */
+export function describeEdition({ origin, editionDate }: PublishedDocument): string {
+  return `${ORIGIN_LABELS[origin]} · ${formatDate(editionDate)}`
 }
 
 export function formatLastCheck(checkedAt: string | undefined): string {

@@ -41,7 +41,7 @@ async function runSequence(actions, totals) {
   const phone = await createFakePhone()
   const { documentFiles: disk, downloadTransport: transport, contentClient } = phone
   // The documents that have been ready since the user last asked to remove them.
-  const promisedEditions = new Map()
+  const expectedEditions = new Map()
   const removalCounts = { FL: 0, FED: 0 }
   let contentVersion = 1
   let app
@@ -63,8 +63,8 @@ async function runSequence(actions, totals) {
     select: id => void app.selectJurisdiction(id),
     deselect(id) {
       removalCounts[id] += 1
-      for (const edition of promisedEditions.values()) {
-        if (edition.jurisdictionId === id) promisedEditions.delete(edition.id)
+      for (const edition of expectedEditions.values()) {
+        if (edition.jurisdictionId === id) expectedEditions.delete(edition.id)
       }
       void app.deselectJurisdiction(id).then(() => (removalCounts[id] -= 1))
     },
@@ -89,19 +89,20 @@ async function runSequence(actions, totals) {
     }
   }
 
-  function checkPromise() {
+  function assertInvariants() {
     const { savedDocuments, selectedIds } = app.store.getState().records
-    for (const promised of promisedEditions.values()) {
-      const edition = app.getDocument(promised.id)?.saved?.edition
-      if (!edition || edition.editionDate < promised.editionDate) throw new Error(`${promised.remoteUrl} was lost`)
-      if (edition.sha256 !== promised.sha256) totals.updateCount += 1
+    for (const expected of expectedEditions.values()) {
+      const edition = app.getDocument(expected.id)?.saved?.edition
+      if (!edition || edition.editionDate < expected.editionDate) throw new Error(`${expected.remoteUrl} was lost`)
+      if (edition.sha256 !== expected.sha256) totals.updateCount += 1
     }
     for (const { edition, fileName } of savedDocuments) {
-      if (!selectedIds.includes(edition.jurisdictionId)) throw new Error(`${fileName} outlived its selection`)
+      if (!selectedIds.includes(edition.jurisdictionId))
+        throw new Error(`${fileName} is saved for a deselected jurisdiction`)
       if (!disk.contents.get(fileName)?.equals(getEditionBytes(edition.remoteUrl))) {
         throw new Error(`${fileName} is not a whole copy of ${edition.remoteUrl}`)
       }
-      if (removalCounts[edition.jurisdictionId] === 0) promisedEditions.set(edition.id, edition)
+      if (removalCounts[edition.jurisdictionId] === 0) expectedEditions.set(edition.id, edition)
     }
     if (transport.transfers.filter(transfer => transfer.isRunning).length > 1) throw new Error('Two transfers run')
   }
@@ -111,7 +112,7 @@ async function runSequence(actions, totals) {
     await handlers[type](value)
     if (microtaskCount === null) await flushPromises()
     for (let index = 0; index < (microtaskCount ?? 0); index += 1) await Promise.resolve()
-    checkPromise()
+    assertInvariants()
   }
 
   // Once the faults end, every selected jurisdiction becomes ready and only its files remain.
@@ -123,7 +124,7 @@ async function runSequence(actions, totals) {
   const { selectedIds } = app.store.getState().records
   for (const id of selectedIds) await app.refreshJurisdiction(id)
   await completeTransfers(transport)
-  checkPromise()
+  assertInvariants()
 
   expect(selectedIds.map(id => app.getJurisdiction(id).status)).toEqual(selectedIds.map(() => 'ready'))
   const savedFileNames = app.store.getState().records.savedDocuments.map(({ fileName }) => fileName)

@@ -28,7 +28,7 @@ it('shows the edition, the page and the reference notice', async () => {
 
   expect(screen.getByText('Tailspot summary · Jul 1, 2026 edition')).toBeOnTheScreen()
   expect(screen.getByText('Page 1 / 12')).toBeOnTheScreen()
-  expect(screen.getByText('For reference only. The official agency text prevails.')).toBeOnTheScreen()
+  expect(screen.getByText('Reference only. Official agency text prevails.')).toBeOnTheScreen()
 })
 
 it.each([
@@ -114,7 +114,7 @@ it('offers Re-download when the native view fails on a verified file', async () 
 
 it('shows the old edition throughout an update, and then the same species in the new one', async () => {
   const services = await renderViewer({ query: '?page=3', changePhone: publishManifest(createManifest(2)) })
-  expect(screen.getByText(/^A new edition is out/)).toBeOnTheScreen()
+  expect(screen.getByText('A newer edition is out.')).toBeOnTheScreen()
   await pressControl('Update')
   services.downloadTransport.findRunningTransfer().sendShare(0.4)
   await advanceTime(200)

@@ -23,7 +23,7 @@ it('lists all six jurisdictions before any manifest, with no word of the failed 
 it('states that the agency text prevails, and when the last check succeeded', async () => {
   await renderList()
 
-  expect(screen.getByText('For reference only. The official agency text prevails.')).toBeOnTheScreen()
+  expect(screen.getByText('Reference only. Official agency text prevails.')).toBeOnTheScreen()
   expect(screen.getByText(/^Last checked \w{3} \d+, \d{4} at /)).toBeOnTheScreen()
 })
 
@@ -105,7 +105,7 @@ it('gives the date and size of a new edition, and counts its percentage from 0',
   await pressControl('Florida', 'checkbox')
   await finishDownloads(services)
   await checkAgainst(services, createManifest(2))
-  expect(screen.getByText('New edition: Jul 2, 2026 · 10 KB')).toBeOnTheScreen()
+  expect(screen.getByText('Update: Jul 2, 2026 · 10 KB')).toBeOnTheScreen()
 
   await pressControl('Update Florida')
   expect(screen.getByText('Downloading 0%')).toBeOnTheScreen()

@@ -16,7 +16,8 @@ import { getLastKnownPage } from '@/domain/documents/pageNumbers'
 import type { DocumentSummary } from '@/domain/documents/summarizeLibrary'
 import { useColors } from '@/hooks/useTheme'
 
-import { formatDate, getDocumentName, ORIGIN_LABELS } from '../documentText'
+import { describeEdition, getDocumentName } from '../documentText'
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout'
 import { useIsFileVerified } from '../hooks/useIsFileVerified'
 import { EditionNotice } from './EditionNotice'
 import { PageControls, type PagePosition } from './PageControls'
@@ -30,6 +31,7 @@ type DocumentReaderProps = { summary: DocumentSummary; saved: SavedDocument; req
 export function DocumentReader({ summary, saved, requestedPage }: DocumentReaderProps): ReactElement {
   const { PdfView, externalLinks } = useServices()
   const colors = useColors()
+  const isCompact = useIsCompactLayout()
   const { edition, fileName } = saved
   const isVerified = useIsFileVerified(saved)
   const pdfRef = useRef<PdfViewHandle>(null)
@@ -57,7 +59,7 @@ export function DocumentReader({ summary, saved, requestedPage }: DocumentReader
     <>
       <StackHeader
         title={getDocumentName(edition)}
-        subtitle={`${ORIGIN_LABELS[edition.origin]} · ${formatDate(edition.editionDate)} edition`}
+        subtitle={isCompact ? describeEdition(edition) : `${describeEdition(edition)} edition`}
         accessory={
           <IconButton
             icon={ExternalLink}
@@ -105,7 +107,7 @@ export function DocumentReader({ summary, saved, requestedPage }: DocumentReader
 
 const styles = StyleSheet.create({
   // With large text on a small phone, the notices would otherwise leave the page no room.
-  notices: { flexGrow: 0, maxHeight: '20%' },
+  notices: { flexGrow: 0, maxHeight: '30%' },
   notice: { borderRadius: 0 },
   page: { flex: 1 }
 })

@@ -9,12 +9,12 @@ import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme'
 import type { DocumentSummary } from '@/domain/documents/summarizeLibrary'
 import { createStylesHook, useColors } from '@/hooks/useTheme'
 
-import { formatBytes, formatDate, getShortName, ORIGIN_LABELS } from '../documentText'
+import { describeEdition, formatBytes, formatDate, getShortName } from '../documentText'
 
 function getWarning({ isDamaged, published, hasUpdate }: DocumentSummary): string | null {
   if (isDamaged) return 'This file won’t open'
   if (!published) return 'No longer published'
-  return hasUpdate ? `New edition: ${formatDate(published.editionDate)} · ${formatBytes(published.sizeBytes)}` : null
+  return hasUpdate ? `Update: ${formatDate(published.editionDate)} · ${formatBytes(published.sizeBytes)}` : null
 }
 
 export function DocumentRow({ summary }: { summary: DocumentSummary }): ReactElement {
@@ -22,7 +22,7 @@ export function DocumentRow({ summary }: { summary: DocumentSummary }): ReactEle
   const colors = useColors()
   const styles = useStyles()
   const { edition } = summary
-  const details = `${ORIGIN_LABELS[edition.origin]} · ${formatDate(edition.editionDate)}`
+  const details = describeEdition(edition)
   const size = formatBytes(edition.sizeBytes)
   const warning = getWarning(summary)
   const name = `${getShortName(edition.jurisdictionId)} ${edition.title}`

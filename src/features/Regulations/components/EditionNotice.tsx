@@ -14,9 +14,9 @@ import { useLibraryCommand } from '../hooks/useLibraryCommand'
 import { DownloadProgress } from './DownloadProgress'
 
 const UPDATE_MESSAGES: Partial<Record<DownloadStatus, string>> = {
-  updateAvailable: 'A new edition is out. This one is out of date.',
+  updateAvailable: 'A newer edition is out.',
   waiting: 'The new edition is waiting for a connection.',
-  failed: 'The new edition didn’t download. This is the older one.'
+  failed: 'The new edition didn’t download.'
 }
 
 type EditionNoticeProps = { summary: DocumentSummary; style: StyleProp<ViewStyle> }
@@ -38,10 +38,7 @@ export function EditionNotice({ summary, style }: EditionNoticeProps): ReactElem
       <Notice
         tone="warning"
         icon={CircleArrowDown}
-        message={[
-          UPDATE_MESSAGES[status] ?? 'This is the older edition, until the new one arrives.',
-          getFailureAdvice(summary)
-        ]
+        message={[UPDATE_MESSAGES[status] ?? 'The new edition opens when it’s ready.', getFailureAdvice(summary)]
           .join(' ')
           .trim()}
         action={

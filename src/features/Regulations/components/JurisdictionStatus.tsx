@@ -101,7 +101,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     pointerEvents: 'box-none',
-    rowGap: SPACING.sm
+    rowGap: SPACING.sm,
+    // The button's touch target overlaps the text below this row.
+    zIndex: 1
   },
   indicator: { flexShrink: 1 },
   indicatorAlone: { flexGrow: 1, pointerEvents: 'none' },
