@@ -35,7 +35,7 @@ test('acceptance 2: a fresh install has nothing downloaded and uses no storage',
   await openApp(page, '/regulations')
 
   for (const id of JURISDICTION_IDS)
-    await expect(getJurisdictionCard(page, id)).toContainText(/Not downloaded · \d+ KB/)
+    await expect(getJurisdictionCard(page, id)).toContainText(/Not downloaded · [\d.]+ [KM]B/)
   await openTab(page, 'Settings')
   await expect(page.getByTestId('storage-used')).toHaveText('0 KB')
   expect(requests).toEqual([])

@@ -19,8 +19,9 @@ import { CheckResultNotice } from './components/CheckResultNotice'
 import { CommandFailureNotice } from './components/CommandFailureNotice'
 import { JurisdictionCard } from './components/JurisdictionCard'
 import { LibraryGate } from './components/LibraryGate'
+import { ReferenceNotice } from './components/ReferenceNotice'
 import { StaleNotice } from './components/StaleNotice'
-import { formatLastCheck, getShortName, REFERENCE_NOTICE } from './documentText'
+import { formatLastCheck, getShortName } from './documentText'
 import { useLibraryCommand } from './hooks/useLibraryCommand'
 import { useManualCheck } from './hooks/useManualCheck'
 
@@ -56,9 +57,7 @@ export function RegulationsScreen(): ReactElement {
       <LibraryGate>
         <ScrollView contentContainerStyle={styles.content}>
           <View>
-            <Text variant="secondary" color="textSecondary">
-              {REFERENCE_NOTICE}
-            </Text>
+            <ReferenceNotice />
             <Text variant="secondary" color="textSecondary">
               {formatLastCheck(snapshot.records.lastCheck?.checkedAt)}
             </Text>

@@ -5,7 +5,10 @@ import type { DownloadFailure } from '@/domain/documents/libraryState'
 import type { PublishedDocument } from '@/domain/documents/manifest'
 import type { DownloadSummary } from '@/domain/documents/summarizeLibrary'
 
-export const REFERENCE_NOTICE = 'Reference only. Official agency text prevails.'
+export const REFERENCE_NOTICE = 'For reference only. The official agency text prevails.'
+
+// Fits one line of a 320 pt screen.
+export const COMPACT_REFERENCE_NOTICE = 'Reference only. Official agency text prevails.'
 
 const ORIGIN_LABELS: Record<PublishedDocument['origin'], string> = {
   summary: 'Tailspot summary',

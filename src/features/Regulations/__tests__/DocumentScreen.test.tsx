@@ -28,7 +28,7 @@ it('shows the edition, the page and the reference notice', async () => {
 
   expect(screen.getByText('Tailspot summary · Jul 1, 2026 edition')).toBeOnTheScreen()
   expect(screen.getByText('Page 1 / 12')).toBeOnTheScreen()
-  expect(screen.getByText('Reference only. Official agency text prevails.')).toBeOnTheScreen()
+  expect(screen.getByText('For reference only. The official agency text prevails.')).toBeOnTheScreen()
 })
 
 it.each([

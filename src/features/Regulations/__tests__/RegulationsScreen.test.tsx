@@ -23,7 +23,7 @@ it('lists all six jurisdictions before any manifest, with no word of the failed 
 it('states that the agency text prevails, and when the last check succeeded', async () => {
   await renderList()
 
-  expect(screen.getByText('Reference only. Official agency text prevails.')).toBeOnTheScreen()
+  expect(screen.getByText('For reference only. The official agency text prevails.')).toBeOnTheScreen()
   expect(screen.getByText(/^Last checked \w{3} \d+, \d{4} at /)).toBeOnTheScreen()
 })
 
