@@ -11,6 +11,11 @@ function createGuideScene(name: string, chipLabel: string): Scene {
 export const scenes: Scene[] = [
   { name: 'measurement', path: '/measurement' },
   { name: 'measurement-for-fishy-scale', path: '/measurement?sections=length,girth&lengthType=fork' },
+  {
+    name: 'measurement-rule-differences',
+    path: '/measurement',
+    prepare: page => page.getByText('Mississippi', { exact: true }).scrollIntoViewIfNeeded()
+  },
   createGuideScene('lower-jaw', 'Lower jaw'),
   createGuideScene('curved-fork', 'Curved'),
   createGuideScene('girth', 'Girth'),

@@ -15,6 +15,15 @@ import { getMeasureGuides } from './guideContent'
 const ALL_GUIDES = { value: 'all', label: 'All' }
 
 export function MeasurementSheet(): ReactElement {
+  return (
+    <Sheet title="Measurement">
+      <GuideList />
+    </Sheet>
+  )
+}
+
+/** Holds the filter state, so that a change of filter does not render `Sheet` again. */
+function GuideList(): ReactElement {
   const query = useLocalSearchParams()
   const [guideId, setGuideId] = useState(ALL_GUIDES.value)
   const scrollRef = useRef<ScrollView>(null)
@@ -27,7 +36,7 @@ export function MeasurementSheet(): ReactElement {
   }
 
   return (
-    <Sheet title="Measurement">
+    <>
       <ChipGroup label="Kind of measurement" options={options} value={guideId} onChange={selectGuide} />
       <ScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={styles.content}>
         <Text variant="secondary" color="textSecondary">
@@ -40,7 +49,7 @@ export function MeasurementSheet(): ReactElement {
           </View>
         ))}
       </ScrollView>
-    </Sheet>
+    </>
   )
 }
 

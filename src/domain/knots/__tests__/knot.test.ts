@@ -26,7 +26,7 @@ test.each(knots)('$name has four to six described steps, and ends on the finishe
 test('every length in inches and strength in pounds is followed by its metric value', () => {
   const texts = knots.flatMap(knot => [knot.tip, ...knot.steps.map(step => step.caption)])
 
-  expect(texts.filter(text => /\d (inches|lb)(?! \([\d to]+ (cm|kg)\))/.test(text))).toEqual([])
+  expect(texts.filter(text => /\d\s(inches|lb)(?! \([\d to]+\s(cm|kg)\))/.test(text))).toEqual([])
 })
 
 test('the knots name exactly the known line types', () => {

@@ -61,7 +61,8 @@ export function KnotStepCard({ step, stepNumber, stepCount }: KnotStepCardProps)
 
 const styles = StyleSheet.create({
   pressed: { opacity: PRESSED_OPACITY },
-  zoomIcon: { position: 'absolute', right: 6, top: 6 },
+  // The corner that the drawings use least.
+  zoomIcon: { bottom: 6, left: 6, position: 'absolute' },
   captionRow: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
   caption: { alignSelf: 'center', flex: 1 }
 })
