@@ -20,23 +20,31 @@ const COORDINATE_PATTERN = new RegExp(
 )
 
 // Punctuation, a space, or a hemisphere letter that runs into the next coordinate.
-const PAIR_SEPARATOR_PATTERN = / ?[,;/] ?| |([NSEW])(?=\d)/g
+const PAIR_SEPARATOR_PATTERN = / ?[,;/] ?| |([NSEW](?=\d)|[\d'"](?=[NSEW]\d))/g
 
 const DECIMAL_PAIR_PATTERN = /^[+-]?\d+[.,]\d+°? \d+[.,]\d+°?$/
+
+// A coordinate without decimals or a final letter, and a text that could be its minutes, seconds or decimals.
+const OPEN_ENDED_PATTERN = /^[^.,]*[\d°']$/
+const CONTINUATION_PATTERN = /^(?:- ?)?0?[0-5]?\d(?!\d)|^\d+(?: ?[NSEW])?$/
 
 const LONGITUDE_HINT_PATTERN = /^L[ON]|^[EW]|[\d°'" ][EW]$/
 
 function normalizeText(text: string): string {
   return text
-    .replace(/[\u200B-\u200F\u202A-\u202E\u2066-\u2069]/g, '')
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/[\u200B-\u200F\u202A-\u202E\u2060\u2066-\u2069]/g, '')
+    .replace(/[\u2010-\u2015\u2212\uFF0D]/g, '-')
     .replace(/[º˚*]/g, '°')
-    .replace(/[′’‘´`]/g, "'")
-    .replace(/[″“”]|''/g, '"')
+    .replace(/[′’‘´`ʹʼ]/g, "'")
+    .replace(/[″“”ʺ]|''/g, '"')
     .toUpperCase()
     .replace(/NORTH|SOUTH|EAST|WEST/g, word => word.charAt(0))
+    .replace(/DEG(?:REES)?/g, '°')
     .replace(/\s+/g, ' ')
     .trim()
+    .replace(/'([.,]\d+)(?= ?[NSEW]|$)/g, "$1'") // Charts put the minute mark before the decimals: 29°30'.500N.
+    .replace(/([.,]\d+|[NSEW°'")])[.,;]$/, '$1')
+    .replace(/^[(["] ?(.+?) ?[)\]"]$/, '$1')
 }
 
 function parseDecimal(text = '0'): number {
@@ -67,6 +75,11 @@ export function parseCoordinate(text: string, axis: Axis): CoordinateResult {
   const leadingParts = [degreesText, minutesText, secondsText].filter(Boolean).slice(0, -1)
   if (/[.,]/.test(leadingParts.join(''))) return { error: `Only the last number can have decimals, like ${examples}.` }
 
+  // "29 30 050" is 30.050 minutes without its point, not 50 seconds.
+  if (/^\d{3}/.test(secondsText ?? minutesText ?? ''))
+    return { error: `A decimal point is missing. Write it like ${examples}.` }
+  if (secondsText && /\ds\W*$/.test(text)) return { error: 'That “s” could be seconds or south. Use N or S.' }
+
   const minutes = parseDecimal(minutesText)
   const seconds = parseDecimal(secondsText)
   if (minutes >= 60) return { error: 'Minutes must be under 60.' }
@@ -80,12 +93,12 @@ export function parseCoordinate(text: string, axis: Axis): CoordinateResult {
 
 /**
  * Splits a pasted pair into its latitude and longitude texts. Returns null unless exactly one split is a valid
- * reading, or if `text` also reads as a single coordinate ("29,5" and "29 30").
+ * reading, or if `text` also reads as a single coordinate ("29,5", "29 30" and "87, 12.500 W").
  */
 export function splitCoordinatePair(text: string): Record<Axis, string> | null {
   if (text.length > MAX_TEXT_LENGTH) return null
 
-  const pairText = normalizeText(text).replace(/^[([] ?| ?[)\].]$/g, '')
+  const pairText = normalizeText(text)
   if (COORDINATE_PATTERN.test(pairText) && !DECIMAL_PAIR_PATTERN.test(pairText)) return null
 
   const readings = new Map<string, Record<Axis, string>>()
@@ -97,7 +110,10 @@ export function splitCoordinatePair(text: string): Record<Axis, string> | null {
     const texts = LONGITUDE_HINT_PATTERN.test(first) ? { lat: second, lng: first } : { lat: first, lng: second }
     const lat = parseCoordinate(texts.lat, 'lat')
     const lng = parseCoordinate(texts.lng, 'lng')
-    if ('degrees' in lat && 'degrees' in lng) readings.set(`${lat.degrees} ${lng.degrees}`, texts)
+    if ('error' in lat || 'error' in lng) continue
+    if (OPEN_ENDED_PATTERN.test(first) && CONTINUATION_PATTERN.test(second)) return null
+
+    readings.set(`${lat.degrees} ${lng.degrees}`, texts)
   }
 
   return readings.size === 1 ? ([...readings.values()][0] ?? null) : null

@@ -22,6 +22,11 @@ describe('parseCoordinate', () => {
     ["29*30'36''", 'lat', 29.51],
     ['29:30:36', 'lat', 29.51],
     ['29-30.6N', 'lat', 29.51],
+    ["29°30'.600N", 'lat', 29.51],
+    ['29°30ʹ36ʺN', 'lat', 29.51],
+    [`29 deg 30' 36.00" N`, 'lat', 29.51],
+    ['29.5,', 'lat', 29.5],
+    ['29.5 N.', 'lat', 29.5],
     ['-0 30', 'lat', -0.5],
     ['90', 'lat', 90],
     ['−87.2', 'lng', -87.2],
@@ -42,7 +47,11 @@ describe('parseCoordinate', () => {
     ['2930.500', 'lat', 'between -90 and 90'],
     ['-180.1', 'lng', 'between -180 and 180'],
     ['29 60', 'lat', 'Minutes must be under 60'],
-    ['29 30 500', 'lat', 'Seconds must be under 60'],
+    ['29 30 60', 'lat', 'Seconds must be under 60'],
+    ['29 30 500', 'lat', 'decimal point is missing'],
+    ['29 30 050', 'lat', 'decimal point is missing'],
+    ['29 050', 'lat', 'decimal point is missing'],
+    ['29 30 30s', 'lat', 'seconds or south'],
     ['29.5 30', 'lat', 'Only the last number'],
     ['87.2 W', 'lat', 'N or S, not W'],
     ['-87.2 E', 'lng', 'disagree'],
@@ -78,7 +87,15 @@ describe('splitCoordinatePair', () => {
     '(29.5, -87.2)',
     '29,5; -87,2',
     '29,5, -87,2',
+    '29,5 -87,2',
+    '29,5,-87,2',
+    '29.5, −87.2',
+    '“29.5, -87.2”',
+    '(29.5, -87.2).',
     '29.5N87.2W',
+    'N29.5W87.2',
+    'N 29°30,000’\nW 087°12,000’',
+    '29 30 00 -87 12 00',
     'N29 30.000 W87 12.000',
     `29°30'00.0"N 87°12'00.0"W`,
     '87.2 W, 29.5 N',
@@ -93,6 +110,21 @@ describe('splitCoordinatePair', () => {
   it.each(['29,5', '29 30', '29 75', '87 12,500 W', '29,5,87', '29 30 15 10', '29.5 W 87.2', '95, -87', ''])(
     'does not split %j, which is single, ambiguous or invalid',
     text => expect(splitCoordinatePair(text)).toBeNull()
+  )
+
+  it.each([
+    '29, 5',
+    '29. 5',
+    '29, 87',
+    '29, 30.500',
+    '87, 12.500 W',
+    'W 87,12.500',
+    '29 - 30.5',
+    '29 30, 50',
+    '29,30,30',
+    '29 1/2'
+  ])('does not split %j, which could be one coordinate with a stray separator', text =>
+    expect(splitCoordinatePair(text)).toBeNull()
   )
 
   it.each([formatDecimalDegrees, formatDegreesMinutes])('reads back what %p shows', format => {

@@ -2,7 +2,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import { useState, type ReactElement } from 'react'
 import { Controller, useWatch, type UseFormReturn } from 'react-hook-form'
-import { Platform, StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native'
 
 import { Button } from '@/components/Button'
 import { Notice } from '@/components/Notice'
@@ -12,8 +12,10 @@ import { SPACING } from '@/constants/theme'
 import { useSettings } from '@/contexts/settings'
 import { isNearGulf } from '@/domain/places/chart/projection'
 import { formatAccuracy, formatDegrees, formatDegreesMinutes } from '@/domain/places/formatCoordinates'
+import type { Coordinates } from '@/domain/places/geodesy'
 import type { LocationState } from '@/domain/places/location'
 import { parseCoordinate, splitCoordinatePair, type Axis } from '@/domain/places/parseCoordinate'
+import { suggestCorrection } from '@/domain/places/suggestCorrection'
 import type { SpotFields, SpotFormValues } from '@/domain/spots/spot'
 import type { UnitSystem } from '@/domain/units/units'
 import { useIsLargeText } from '@/hooks/useTextScale'
@@ -31,6 +33,18 @@ const FIELDS = {
 
 // Every Gulf longitude is negative. iOS's number pads have no minus key, and only Android's `numeric` has one.
 const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'
+
+const CORRECTIONS = {
+  missingMinus: { message: 'Gulf longitudes are west (minus).', label: 'Make it west' },
+  swappedAxes: { message: 'Latitude and longitude look swapped.', label: 'Swap them' }
+}
+
+// Below this width an error in half a row is taller than the space above the keyboard.
+const MIN_SIDE_BY_SIDE_WIDTH = 360
+
+function formatAxes({ lat, lng }: Coordinates): Record<Axis, string> {
+  return { lat: formatDegrees(lat), lng: formatDegrees(lng) }
+}
 
 function setPosition(form: SpotFormApi, texts: Record<Axis, string>): void {
   for (const axis of AXIS_NAMES) form.setValue(axis, texts[axis], { shouldDirty: true, shouldValidate: true })
@@ -51,13 +65,21 @@ function describeWait(state: LocationState, units: UnitSystem): string {
     : 'Waiting for GPS. You can type or paste the numbers instead.'
 }
 
-export function PositionFields({ form, shouldPrefill }: { form: SpotFormApi; shouldPrefill: boolean }): ReactElement {
+type PositionFieldsProps = {
+  form: SpotFormApi
+  shouldPrefill: boolean
+  /** Set on the view around each field and its error. */
+  focusHandlers: Pick<ViewProps, 'onFocus' | 'onBlur'>
+}
+
+export function PositionFields({ form, shouldPrefill, focusHandlers }: PositionFieldsProps): ReactElement {
   const { units } = useSettings()
   const isLargeText = useIsLargeText()
+  const isSideBySide = useWindowDimensions().width >= MIN_SIDE_BY_SIDE_WIDTH && !isLargeText
   const [accuracyM, setAccuracyM] = useState<number | null>(null)
   const [latText, lngText] = useWatch({ control: form.control, name: AXIS_NAMES })
   const { waitState, startRequest, cancelRequest } = usePositionRequest(shouldPrefill, (fix, isPrefill) => {
-    const texts = { lat: formatDegrees(fix.lat), lng: formatDegrees(fix.lng) }
+    const texts = formatAxes(fix)
     // A prefill is not the user's change, so leaving the form does not ask about it.
     if (isPrefill) for (const axis of AXIS_NAMES) form.resetField(axis, { defaultValue: texts[axis] })
     else setPosition(form, texts)
@@ -67,6 +89,7 @@ export function PositionFields({ form, shouldPrefill }: { form: SpotFormApi; sho
   const lat = parseCoordinate(latText, 'lat')
   const lng = parseCoordinate(lngText, 'lng')
   const position = 'degrees' in lat && 'degrees' in lng ? { lat: lat.degrees, lng: lng.degrees } : null
+  const correction = position && suggestCorrection(position)
 
   function getHint(): string {
     if (waitState) return describeWait(waitState, units)
@@ -79,9 +102,9 @@ export function PositionFields({ form, shouldPrefill }: { form: SpotFormApi; sho
 
   return (
     <View style={styles.group}>
-      <View style={[styles.fields, !isLargeText && styles.sideBySide]}>
+      <View style={[styles.fields, isSideBySide && styles.sideBySide]}>
         {AXIS_NAMES.map(axis => (
-          <View key={axis} style={!isLargeText && styles.fill}>
+          <View key={axis} {...focusHandlers} style={isSideBySide && styles.fill}>
             <Controller
               control={form.control}
               name={axis}
@@ -115,14 +138,14 @@ export function PositionFields({ form, shouldPrefill }: { form: SpotFormApi; sho
           tone="warning"
           icon={TriangleAlert}
           message={
-            position.lng > 0 ? 'Gulf longitudes are west (minus).' : 'That is far from the Gulf. Check the numbers.'
+            correction ? CORRECTIONS[correction.mistake].message : 'That is far from the Gulf. Check the numbers.'
           }
           action={
-            isNearGulf({ ...position, lng: -position.lng }) && (
+            correction && (
               <Button
-                label="Make it west"
+                label={CORRECTIONS[correction.mistake].label}
                 variant="link"
-                onPress={() => setPosition(form, { lat: latText, lng: formatDegrees(-position.lng) })}
+                onPress={() => setPosition(form, formatAxes(correction.position))}
               />
             )
           }

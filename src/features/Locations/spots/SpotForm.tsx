@@ -30,6 +30,7 @@ import {
 
 import { SPOT_TYPE_LABELS } from '../destinations'
 import { AXIS_NAMES, fillFromPair, PositionFields } from './PositionFields'
+import { useFocusedFieldScroll } from './useFocusedFieldScroll'
 
 const resolver = zodResolver(spotFormSchema)
 
@@ -53,6 +54,8 @@ export function SpotForm({ spotId, initialValues, isExisting = false }: SpotForm
   )
   const scrollRef = useRef<ScrollView>(null)
   const noteRef = useRef<TextInput>(null)
+  const contentRef = useRef<View>(null)
+  const { focusHandlers, scrollToFocusedField } = useFocusedFieldScroll(scrollRef, contentRef)
 
   async function saveFields(fields: SpotFields): Promise<void> {
     try {
@@ -70,7 +73,8 @@ export function SpotForm({ spotId, initialValues, isExisting = false }: SpotForm
     for (const axis of AXIS_NAMES) fillFromPair(form, form.getValues(axis))
     void form.handleSubmit(saveFields, errors => {
       if (errors.name) scrollRef.current?.scrollTo({ y: 0 })
-      else if (errors.note) scrollRef.current?.scrollToEnd()
+      else if (errors.lat || errors.lng) scrollToFocusedField()
+      else scrollRef.current?.scrollToEnd()
     })()
   }
 
@@ -83,9 +87,10 @@ export function SpotForm({ spotId, initialValues, isExisting = false }: SpotForm
     )
   }
 
-  // The note is the last field, so the end of the content is what the keyboard would hide.
-  function revealFocusedNote(): void {
+  function revealFocusedField(): void {
+    // The note is the last field, and grows at its end.
     if (noteRef.current?.isFocused()) scrollRef.current?.scrollToEnd()
+    else scrollToFocusedField()
   }
 
   return (
@@ -100,53 +105,58 @@ export function SpotForm({ spotId, initialValues, isExisting = false }: SpotForm
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
-        onLayout={revealFocusedNote}
-        onContentSizeChange={revealFocusedNote}
-        contentContainerStyle={styles.content}
+        onLayout={revealFocusedField}
+        onContentSizeChange={revealFocusedField}
       >
-        <Controller
-          control={control}
-          name="name"
-          render={({ field, fieldState }) => (
-            <TextField
-              ref={field.ref}
-              label="Name"
-              placeholder="What you call it"
-              autoCapitalize="words"
-              enterKeyHint="done"
-              value={field.value}
-              error={fieldState.error?.message}
-              onChangeText={field.onChange}
-            />
-          )}
-        />
-        <View style={styles.field}>
-          <Text variant="secondaryStrong">Type</Text>
+        <View ref={contentRef} collapsable={false} style={styles.content}>
           <Controller
             control={control}
-            name="type"
-            render={({ field }) => (
-              <SegmentedControl label="Type" options={TYPE_OPTIONS} value={field.value} onChange={field.onChange} />
+            name="name"
+            render={({ field, fieldState }) => (
+              <TextField
+                ref={field.ref}
+                label="Name"
+                placeholder="What you call it"
+                autoCapitalize="words"
+                enterKeyHint="done"
+                value={field.value}
+                error={fieldState.error?.message}
+                onChangeText={field.onChange}
+              />
+            )}
+          />
+          <View style={styles.field}>
+            <Text variant="secondaryStrong">Type</Text>
+            <Controller
+              control={control}
+              name="type"
+              render={({ field }) => (
+                <SegmentedControl label="Type" options={TYPE_OPTIONS} value={field.value} onChange={field.onChange} />
+              )}
+            />
+          </View>
+          <PositionFields
+            form={form}
+            focusHandlers={focusHandlers}
+            shouldPrefill={initialValues.lat === '' && initialValues.lng === ''}
+          />
+          <Controller
+            control={control}
+            name="note"
+            render={({ field, fieldState }) => (
+              <TextField
+                ref={noteRef}
+                label="Note"
+                placeholder="Depth, bottom, bait, best tide"
+                multiline
+                value={field.value}
+                hint={`${countCharacters(field.value.trim())} / ${MAX_SPOT_NOTE_LENGTH}`}
+                error={fieldState.error?.message}
+                onChangeText={field.onChange}
+              />
             )}
           />
         </View>
-        <PositionFields form={form} shouldPrefill={initialValues.lat === '' && initialValues.lng === ''} />
-        <Controller
-          control={control}
-          name="note"
-          render={({ field, fieldState }) => (
-            <TextField
-              ref={noteRef}
-              label="Note"
-              placeholder="Depth, bottom, bait, best tide"
-              multiline
-              value={field.value}
-              hint={`${countCharacters(field.value.trim())} / ${MAX_SPOT_NOTE_LENGTH}`}
-              error={fieldState.error?.message}
-              onChangeText={field.onChange}
-            />
-          )}
-        />
       </ScrollView>
       <BottomBar>
         {(status === 'saveFailed' || status === 'deleteFailed') && (
