@@ -11,7 +11,7 @@ import {
   containsPoint,
   doRectanglesOverlap,
   getUnitsPerMile,
-  projectCoordinates,
+  unprojectPoint,
   type Point,
   type Rectangle
 } from '@/domain/places/chart/projection'
@@ -47,7 +47,23 @@ function findRingLabelBox({ x, y }: Point, radius: number, markerBoxes: Rectangl
     .find(box => !markerBoxes.some(markerBox => doRectanglesOverlap(box, markerBox)))
 }
 
-type ChartLayerProps = Pick<PlaceMapProps, 'userPosition' | 'radiusMi'> & {
+type TownNameProps = Point & { name: string; nameX: number; nameY: number }
+
+function TownName({ name, x, y, nameX, nameY }: TownNameProps): ReactElement {
+  const { label } = useChartColors()
+
+  return (
+    <>
+      <View style={[styles.townDot, { backgroundColor: label, left: x, top: y }]} />
+      <Text variant="secondary" maxScale={1} style={[styles.townName, { color: label, left: nameX, top: nameY }]}>
+        {name}
+      </Text>
+    </>
+  )
+}
+
+type ChartLayerProps = Pick<PlaceMapProps, 'radiusMi'> & {
+  userPoint: Point | null
   area: Rectangle
   scale: number
   clusters: PinCluster[]
@@ -57,20 +73,19 @@ type ChartLayerProps = Pick<PlaceMapProps, 'userPosition' | 'radiusMi'> & {
  * The coast, range rings and names of `area`, laid out in screen points because a native SVG is rasterized at its
  * layout size. Its transform undoes `scale`, so a redraw replaces picture and position in one commit.
  */
-export function ChartLayer({ area, scale, clusters, userPosition, radiusMi }: ChartLayerProps): ReactElement {
+export function ChartLayer({ area, scale, clusters, userPoint, radiusMi }: ChartLayerProps): ReactElement {
   const colors = useChartColors()
   const { units } = useSettings()
   const size = { width: area.width * scale, height: area.height * scale }
   const convertToLayer = ({ x, y }: Point): Point => ({ x: (x - area.x) * scale, y: (y - area.y) * scale })
 
-  const userPoint = userPosition && projectCoordinates(userPosition)
   const markerBoxes = clusters
     .map(cluster => getMarkerBox(convertToLayer(cluster), cluster.pins.length))
     .concat(userPoint ? getMarkerBox(convertToLayer(userPoint), 0) : [])
 
   const rings = RADIUS_OPTIONS_MI.flatMap(ringMi => {
     if (!userPoint || !radiusMi || ringMi > radiusMi) return []
-    const radius = ringMi * getUnitsPerMile(userPosition.lat)
+    const radius = ringMi * getUnitsPerMile(unprojectPoint(userPoint).lat)
     if (radius * scale < MIN_RING_RADIUS) return []
 
     return {
@@ -133,16 +148,7 @@ export function ChartLayer({ area, scale, clusters, userPosition, radiusMi }: Ch
           )
       )}
       {towns.map(({ name, x, y, box }, index) => (
-        <View key={index} style={styles.layer}>
-          <View style={[styles.townDot, { backgroundColor: colors.label, left: x, top: y }]} />
-          <Text
-            variant="secondary"
-            maxScale={1}
-            style={[styles.townName, { color: colors.label, left: box.x + box.width / 2, top: box.y }]}
-          >
-            {name}
-          </Text>
-        </View>
+        <TownName key={index} name={name} x={x} y={y} nameX={box.x + box.width / 2} nameY={box.y} />
       ))}
     </View>
   )

@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus'
 import Plus from 'lucide-react-native/icons/plus'
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react'
+import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { IconButton } from '@/components/IconButton'
@@ -26,6 +26,7 @@ import {
   type Size,
   type Viewport
 } from '@/domain/places/chart/viewport'
+import type { Bounds } from '@/domain/places/geodesy'
 import type { PlaceMapProps } from '@/domain/places/placeMap'
 import { createStylesHook } from '@/hooks/useTheme'
 
@@ -50,6 +51,11 @@ function getContentSize(points: Point[]): Size {
 
 function convertToChartPoint(contentPoint: Point): Point {
   return { x: contentPoint.x + CHART_CENTER.x, y: contentPoint.y + CHART_CENTER.y }
+}
+
+/** Moving the range rings rasterizes the whole SVG again, which a move of under one screen point does not justify. */
+function snapToScreenPoint(chartUnits: number, scale: number): number {
+  return Math.round(chartUnits * scale) / scale
 }
 
 function findClusterNear(clusters: PinCluster[], point: Point, scale: number): PinCluster | undefined {
@@ -79,24 +85,36 @@ export function OfflineChart({
   const colors = useChartColors()
   const styles = useStyles()
   const [size, setSize] = useState<Size>({ width: 0, height: 0 })
-  const { transform, drawnViewport, getViewport, jumpTo, animateTo } = useChartCamera()
+  const [target, setTarget] = useState<{ camera: Bounds; viewport: Viewport } | null>(null)
+  const { transform, drawnViewport, getViewport, animateTo } = useChartCamera(target?.viewport ?? null)
 
   const isMeasured = size.width > 0 && size.height > 0
-  const projectedPins = projectPins(pins)
+  // Memoized one by one, so that a GPS fix keeps the markers and the coastline.
+  const projectedPins = useMemo(() => projectPins(pins), [pins])
   const selectedPin = projectedPins.find(pin => pin.id === selectedPinId)
   const userPoint = userPosition && projectCoordinates(userPosition)
-  const area = drawnViewport && getVisibleArea(drawnViewport, size, DRAWN_MARGIN)
-  const clusters = area ? clusterPins(projectedPins, area, drawnViewport.scale) : []
+  const userX = userPoint && drawnViewport && snapToScreenPoint(userPoint.x, drawnViewport.scale)
+  const userY = userPoint && drawnViewport && snapToScreenPoint(userPoint.y, drawnViewport.scale)
+  const area = useMemo(() => drawnViewport && getVisibleArea(drawnViewport, size, DRAWN_MARGIN), [drawnViewport, size])
+  const clusters = useMemo(
+    () => (area && drawnViewport ? clusterPins(projectedPins, area, drawnViewport.scale) : []),
+    [projectedPins, area, drawnViewport]
+  )
+
+  const drawnUserPoint = useMemo(
+    () => (userX === null || userY === null ? null : { x: userX, y: userY }),
+    [userX, userY]
+  )
 
   function centerAboveInset({ x, y }: Point, scale: number): Viewport {
     return { x, y: y + bottomInset / 2 / scale, scale }
   }
 
-  const showCamera = useEffectEvent(() => {
+  if (isMeasured && target?.camera !== camera) {
     const viewport = fitViewport(projectBounds(camera), size)
     const isHidden = selectedPin && !isPointInView(selectedPin, viewport, size, bottomInset)
-    jumpTo(isHidden ? centerAboveInset(selectedPin, viewport.scale) : viewport)
-  })
+    setTarget({ camera, viewport: isHidden ? centerAboveInset(selectedPin, viewport.scale) : viewport })
+  }
 
   const revealSelectedPin = useEffectEvent(() => {
     if (!selectedPin || !drawnViewport) return
@@ -106,10 +124,6 @@ export function OfflineChart({
   })
 
   useEffect(() => revealSelectedPin(), [selectedPin?.x, selectedPin?.y, bottomInset])
-
-  useEffect(() => {
-    if (isMeasured) showCamera()
-  }, [camera, isMeasured])
 
   function pressCluster(cluster: PinCluster): void {
     const action = resolveClusterPress(cluster, { scale: getViewport().scale, size, selectedPinId })
@@ -133,7 +147,7 @@ export function OfflineChart({
       <ZoomSurface
         transform={transform}
         viewport={size}
-        content={getContentSize(userPoint ? [userPoint, ...projectedPins] : projectedPins)}
+        content={getContentSize(drawnUserPoint ? [drawnUserPoint, ...projectedPins] : projectedPins)}
         minScale={MIN_SCALE}
         maxScale={MAX_SCALE}
         doubleTapMode="step"
@@ -142,19 +156,19 @@ export function OfflineChart({
         onTap={tapChart}
         onLongPress={onLongPress && (point => onLongPress(unprojectPoint(convertToChartPoint(point))))}
       >
-        {area && (
+        {area && drawnViewport && (
           <>
             <ChartLayer
               area={area}
               scale={drawnViewport.scale}
               clusters={clusters}
-              userPosition={userPosition}
+              userPoint={drawnUserPoint}
               radiusMi={radiusMi}
             />
             {clusters.map(cluster => (
               <ClusterMarker key={cluster.id} cluster={cluster} transform={transform} onActivate={pressCluster} />
             ))}
-            {userPoint && <UserMarker point={userPoint} transform={transform} />}
+            {drawnUserPoint && <UserMarker point={drawnUserPoint} transform={transform} />}
             {selectedPin && <SelectedMarker point={selectedPin} transform={transform} />}
           </>
         )}

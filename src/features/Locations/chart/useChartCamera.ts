@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useAnimatedReaction, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
@@ -22,10 +22,9 @@ const SETTLE_DELAY_MS = 80
 
 type ChartCamera = {
   transform: SharedValue<ZoomTransform>
-  /** The viewport to draw, which trails `transform` during a gesture. Null until the first `jumpTo`. */
+  /** The viewport to draw, which trails `transform` during a gesture. Null until there is a target. */
   drawnViewport: Viewport | null
   getViewport: () => Viewport
-  jumpTo: (viewport: Viewport) => void
   animateTo: (viewport: Viewport) => void
 }
 
@@ -38,11 +37,25 @@ function convertToViewport({ x, y, scale }: ZoomTransform): Viewport {
   return { scale, x: CHART_CENTER.x - x / scale, y: CHART_CENTER.y - y / scale }
 }
 
-export function useChartCamera(): ChartCamera {
+/** Jumps to `targetViewport` whenever it is a new object. */
+export function useChartCamera(targetViewport: Viewport | null): ChartCamera {
   const [drawnViewport, setDrawnViewport] = useState<Viewport | null>(null)
   const transform = useSharedValue(INITIAL_TRANSFORM)
   const requestedViewport = useSharedValue<Viewport | null>(null)
   const settleTimer = useSharedValue(0)
+
+  // Set during the render, or a new radius would first be drawn at the old viewport.
+  const [previousTarget, setPreviousTarget] = useState<Viewport | null>(null)
+  if (targetViewport !== previousTarget) {
+    setPreviousTarget(targetViewport)
+    setDrawnViewport(targetViewport)
+  }
+
+  useEffect(() => {
+    if (!targetViewport) return
+    requestedViewport.set(targetViewport)
+    transform.set(convertToTransform(targetViewport))
+  }, [targetViewport, requestedViewport, transform])
 
   function updateDrawnViewport(viewport: Viewport): void {
     setDrawnViewport(drawn => {
@@ -75,15 +88,8 @@ export function useChartCamera(): ChartCamera {
     []
   )
 
-  return {
-    transform,
-    drawnViewport,
-    getViewport: () => convertToViewport(transform.get()),
-    jumpTo(viewport) {
-      requestedViewport.set(viewport)
-      transform.set(convertToTransform(viewport))
-      updateDrawnViewport(viewport)
-    },
-    animateTo: viewport => transform.set(withTiming(convertToTransform(viewport)))
-  }
+  const getViewport = (): Viewport => convertToViewport(transform.get())
+  const animateTo = (viewport: Viewport): void => transform.set(withTiming(convertToTransform(viewport)))
+
+  return { transform, drawnViewport, getViewport, animateTo }
 }
