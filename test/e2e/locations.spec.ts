@@ -3,6 +3,9 @@ import { POSITION_PRESETS } from '@dev/controls/controlSchema'
 import { expect, openApp, pinchOpen, setControls, test } from './fixtures'
 import { addSpot, longPress, pressButton } from './locationsActions'
 
+// Longer than the camera's animation and the redraw after it.
+const ZOOM_SETTLE_TIME_MS = 2000
+
 const listMarkers = page => page.getByTestId('chart-marker')
 
 async function getCenter(locator) {
@@ -82,7 +85,7 @@ test('a pinch separates the pins and keeps their size', async ({ page }) => {
   await pinchOpen(page, await getCenter(group))
 
   await expect(group).toHaveCount(0)
-  await expect.poll(async () => (await listMarkers(page).first().boundingBox()).width).toBeCloseTo(48, 0)
+  await expect.poll(async () => (await listMarkers(page).first().boundingBox())?.width).toBeCloseTo(48, 0)
 })
 
 test('a drag pans the chart, and "Center on me" returns', async ({ page }) => {
@@ -112,3 +115,35 @@ test('the plain-list map offers the same pins', async ({ page }) => {
 
   await expect(page.getByRole('heading', { name: 'Destin Marina' })).toBeVisible()
 })
+
+test('without permission, taps on the groups beside Houston zoom the chart to Galveston', async ({ page }) => {
+  await openApp(page, '/map/boat_ramp', { permission: 'denied' })
+
+  for (let tapCount = 0; tapCount < 2; tapCount++) {
+    const houston = await getCenter(page.getByText('Houston', { exact: true }))
+    const getDistance = ({ x, y }) => (x > houston.x ? Math.hypot(x - houston.x, y - houston.y) : Infinity)
+    const centers = await Promise.all((await listMarkers(page).all()).map(getCenter))
+    const [group] = centers.sort((a, b) => getDistance(a) - getDistance(b))
+    await page.touchscreen.tap(group.x, group.y)
+    await page.waitForTimeout(ZOOM_SETTLE_TIME_MS)
+  }
+
+  await expect(page.getByText('Galveston', { exact: true })).toBeInViewport()
+  await expect(page.getByText('New Orleans', { exact: true })).toHaveCount(0)
+})
+
+for (const label of ['Latitude', 'Longitude']) {
+  test(`${label} and its error stay above the keyboard of a small phone`, async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 })
+    await openApp(page, '/spots/new?lat=29.5&lng=-87.2', { insets: 'plain' })
+    await page.getByLabel('Name').fill('Wreck')
+    await page.getByLabel(label).fill('29.5 30')
+    // The screen gives up the keyboard's 260 points, as its KeyboardAvoidingView does on a phone.
+    await page.setViewportSize({ width: 320, height: 308 })
+    await expect(page.getByLabel(label)).toBeInViewport({ ratio: 1 })
+
+    await pressButton(page, 'Save spot')
+    await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 })
+    await expect(page.getByLabel(label)).toBeInViewport({ ratio: 1 })
+  })
+}

@@ -10,6 +10,10 @@ const SPOTS = '/map/my_spots'
 
 const chooseRange = (name: string) => (page: Page) => page.getByRole('radio', { name, exact: true }).click()
 const showList = (page: Page): Promise<void> => pressButton(page, 'List')
+const searchList = (query: string) => async (page: Page) => {
+  await showList(page)
+  await page.getByRole('searchbox').fill(query)
+}
 const addReef = (page: Page): Promise<void> =>
   addSpot(page, 'Snapper ledge', '30 12.500 N 86 35.250 W', '90 ft, live bottom. Best on a falling tide.')
 
@@ -27,6 +31,18 @@ export const scenes: Scene[] = [
   { name: 'locations-list', path: RAMPS, controls: { position: '29.72,-85.02' }, prepare: showList },
   { name: 'locations-bait', path: '/map/bait_tackle', controls: { position: POSITION_PRESETS.Galveston } },
   { name: 'locations-denied', path: RAMPS, controls: { permission: 'denied' } },
+  { name: 'locations-denied-list', path: '/map/bait_tackle', controls: { permission: 'denied' }, prepare: showList },
+  { name: 'locations-search', path: RAMPS, controls: { permission: 'denied' }, prepare: searchList('galveston') },
+  {
+    name: 'locations-search-chart',
+    path: RAMPS,
+    controls: { permission: 'denied' },
+    async prepare(page) {
+      await searchList('galveston')(page)
+      await pressButton(page, 'Map')
+    }
+  },
+  { name: 'locations-search-empty', path: RAMPS, prepare: searchList('Lake Tahoe') },
   { name: 'locations-services-off', path: '/map/marina', controls: { locationServices: 'off' }, prepare: showList },
   { name: 'locations-no-fix', path: '/map/bait_tackle', controls: { position: 'none' } },
   { name: 'locations-empty-radius', path: RAMPS, controls: { position: POSITION_PRESETS['Offshore of Destin'] } },

@@ -1,7 +1,5 @@
 import { Stack } from 'expo-router'
-import Layers from 'lucide-react-native/icons/layers'
 import List from 'lucide-react-native/icons/list'
-import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import MapIcon from 'lucide-react-native/icons/map'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
@@ -9,26 +7,28 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
-import { ChipGroup } from '@/components/ChipGroup'
-import { IconButton } from '@/components/IconButton'
 import { Screen } from '@/components/Screen'
 import { StackHeader } from '@/components/ScreenHeader'
+import { SearchField } from '@/components/SearchField'
 import { FLOATING_SHADOW, SPACING } from '@/constants/theme'
 import { useServices } from '@/contexts/services'
 import { useSettings } from '@/contexts/settings'
 import type { Coordinates } from '@/domain/places/geodesy'
-import type { SearchRange } from '@/domain/places/searchRange'
-import { formatRadius, RADIUS_OPTIONS_MI } from '@/domain/settings/settings'
+import { formatRadius } from '@/domain/settings/settings'
 import { useIsOffline } from '@/hooks/useIsOffline'
 
 import { OfflineChart } from '../chart/OfflineChart'
 import { EmptyRange } from './EmptyRange'
+import { EmptySearch } from './EmptySearch'
 import { ItemCard } from './ItemCard'
 import { ItemList } from './ItemList'
 import { ItemRow } from './ItemRow'
 import { LocationNotice } from './LocationNotice'
+import { MapButtons } from './MapButtons'
 import type { MapItem } from './mapItem'
+import { RangeChips } from './RangeChips'
 import { useNearbyItems } from './useNearbyItems'
+import { useStablePins } from './useStablePins'
 import { useUserLocation } from './useUserLocation'
 
 type PlaceBrowserProps = {
@@ -52,6 +52,8 @@ const MAX_CARD_SHARE = '72%'
 // Below this height a card, the footer and the selected pin do not all fit.
 const SHORT_SCREEN_HEIGHT = 700
 
+const SEARCH_PLACEHOLDERS = { places: 'Town, county, bay or name', spots: 'Name, note or town' }
+
 /** The map and the list of one kind of place. */
 export function PlaceBrowser({
   title,
@@ -70,34 +72,44 @@ export function PlaceBrowser({
   const isOffline = useIsOffline()
   const locationState = useUserLocation()
   const position = locationState.status === 'located' ? locationState.fix : null
-  const { range, visibleItems, selectedItem, camera, selectItem, changeRange } = useNearbyItems(
-    items,
-    position,
-    highlightedItem
-  )
+  const { range, query, search, visibleItems, selectedItem, camera, selectItem, changeRange, changeQuery } =
+    useNearbyItems(items, position, highlightedItem)
+  const pins = useStablePins(visibleItems)
   const [isListShown, setIsListShown] = useState(false)
   const [prefersChart, setPrefersChart] = useState(false)
   const [cardHeight, setCardHeight] = useState(0)
 
   const canShowStreetMap = StreetMap !== null && !isOffline
   const PlaceMap = canShowStreetMap && !prefersChart ? StreetMap : OfflineChart
-  const radiusMi = position && range !== 'all' ? range : null
-  const isFooterShown = footer !== undefined && !(selectedItem && windowHeight < SHORT_SCREEN_HEIGHT)
+  const radiusMi = position && !search && range !== 'all' ? range : null
+  const isFooterShown = footer !== undefined && !search && !(selectedItem && windowHeight < SHORT_SCREEN_HEIGHT)
   const homeBarHeight = isFooterShown ? 0 : insets.bottom
   const [nearestItem] = visibleItems
-  const rangeOptions: { value: SearchRange; label: string }[] = [
-    ...RADIUS_OPTIONS_MI.map(value => ({ value, label: formatRadius(value, units) })),
-    { value: 'all', label: 'All' }
-  ]
+  const hasRangeChips = position !== null && !search
+
+  const switchMap = (): void => setPrefersChart(!prefersChart)
+  const centerMap = (): void => changeRange(range)
+  const showList = (): void => setIsListShown(true)
+  const clearSearch = (): void => changeQuery('')
+
+  function getMapAction(): 'center' | 'openSearch' | 'clearSearch' | null {
+    if (hasRangeChips) return 'center'
+    if (!nearestItem) return null
+
+    return search ? 'clearSearch' : 'openSearch'
+  }
 
   function describeItems(): string | undefined {
     if (items.length === 0) return undefined
+    if (search)
+      return `${visibleItems.length.toLocaleString('en-US')} ${search.town ? `near ${search.town.name}` : 'found'}`
     if (!radiusMi) return `All ${items.length.toLocaleString('en-US')}, ${position ? 'nearest first' : 'A to Z'}`
 
     return `${visibleItems.length}${pluralNoun === 'spots' ? ` of ${items.length}` : ''} within ${formatRadius(radiusMi, units)}`
   }
 
   function renderEmptyState(layout: 'map' | 'list'): ReactNode {
+    if (search) return <EmptySearch layout={layout} pluralNoun={pluralNoun} onClear={clearSearch} />
     if (items.length === 0 || !position || !radiusMi) return placeholder?.[layout]
 
     return (
@@ -106,7 +118,7 @@ export function PlaceBrowser({
         {...{ items, pluralNoun, position, radiusMi }}
         onChangeRange={nextRange => {
           changeRange(nextRange)
-          if (nextRange === 'all') setIsListShown(true)
+          if (nextRange === 'all') showList()
         }}
       />
     )
@@ -118,7 +130,9 @@ export function PlaceBrowser({
     if (isListShown) return null
     if (!nearestItem) return renderEmptyState('map')
 
-    return position && <ItemRow eyebrow="Nearest" item={nearestItem} position={position} onPress={selectItem} />
+    return (
+      position && !search && <ItemRow eyebrow="Nearest" item={nearestItem} position={position} onPress={selectItem} />
+    )
   }
 
   const card = renderCard()
@@ -139,9 +153,20 @@ export function PlaceBrowser({
           />
         }
       />
-      {position && <ChipGroup label="Search radius" options={rangeOptions} value={range} onChange={changeRange} />}
-      <View style={[styles.notices, !position && styles.noticesUnderHeader]}>
-        <LocationNotice status={locationState.status} />
+      {isListShown && items.length > 0 && (
+        <View style={styles.search}>
+          <SearchField
+            label={`Search ${pluralNoun}`}
+            placeholder={SEARCH_PLACEHOLDERS[pluralNoun]}
+            value={query}
+            onChangeText={changeQuery}
+          />
+        </View>
+      )}
+      {hasRangeChips && <RangeChips range={range} onChange={changeRange} />}
+      <View style={[styles.notices, !hasRangeChips && styles.noticesUnderHeader]}>
+        {/* On a small phone the keyboard and this notice would leave no room for the matches. */}
+        {!search && <LocationNotice status={locationState.status} />}
         {notice}
       </View>
       <View style={styles.body}>
@@ -151,7 +176,7 @@ export function PlaceBrowser({
             bottomInset={card ? cardHeight : homeBarHeight}
             userPosition={position}
             radiusMi={radiusMi}
-            pins={visibleItems}
+            pins={pins}
             selectedPinId={selectedItem?.id ?? null}
             onSelectPin={selectItem}
             onLongPress={onLongPress}
@@ -160,9 +185,9 @@ export function PlaceBrowser({
         {isListShown && !nearestItem && renderEmptyState('list')}
         {isListShown && nearestItem && (
           <ItemList
-            key={range}
+            scrollResetKey={`${range} ${query}`}
             items={visibleItems}
-            position={position}
+            position={position ?? search?.town ?? null}
             selectedId={selectedItem?.id}
             bottomInset={card ? cardHeight : homeBarHeight}
             onSelect={selectItem}
@@ -170,24 +195,14 @@ export function PlaceBrowser({
         )}
         <View style={[styles.overlay, { paddingBottom: card ? 0 : homeBarHeight }]}>
           {!isListShown && !selectedItem && (
-            <View style={styles.mapButtons}>
-              {canShowStreetMap && (
-                <IconButton
-                  icon={Layers}
-                  label={prefersChart ? 'Show the street map' : 'Show the offline chart'}
-                  variant="floating"
-                  onPress={() => setPrefersChart(!prefersChart)}
-                />
-              )}
-              {position && (
-                <IconButton
-                  icon={LocateFixed}
-                  label="Center on me"
-                  variant="floating"
-                  onPress={() => changeRange(range)}
-                />
-              )}
-            </View>
+            <MapButtons
+              otherMap={canShowStreetMap ? (prefersChart ? 'street map' : 'offline chart') : null}
+              action={getMapAction()}
+              onSwitchMap={switchMap}
+              onCenter={centerMap}
+              onOpenSearch={showList}
+              onClearSearch={clearSearch}
+            />
           )}
           {card && (
             <View
@@ -205,11 +220,11 @@ export function PlaceBrowser({
 }
 
 const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   notices: { gap: SPACING.xs, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.lg },
   noticesUnderHeader: { paddingTop: SPACING.xs },
   body: { flex: 1 },
   overlay: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  mapButtons: { alignSelf: 'flex-end', flexDirection: 'row', gap: SPACING.sm, margin: SPACING.md },
   card: { boxShadow: FLOATING_SHADOW, flexShrink: 1 },
   cardSlot: { maxHeight: MAX_CARD_SHARE, paddingHorizontal: SPACING.md }
 })

@@ -1,21 +1,27 @@
-import { useState } from 'react'
+import { useMemo, useState } from 'react'
 
 import { useSettings } from '@/contexts/settings'
 import { findNearby } from '@/domain/places/findNearby'
 import { calculateDistanceMi, type Bounds, type Coordinates } from '@/domain/places/geodesy'
+import { searchItems, type ItemSearchResult } from '@/domain/places/searchItems'
 import { getCameraBounds, type SearchRange } from '@/domain/places/searchRange'
 
+import { getTownPositions } from '../chart/getChartData'
 import type { MapItem } from './mapItem'
 
 type NearbyItems = {
   range: SearchRange
-  /** Nearest first, or in the given order without a position. */
+  query: string
+  /** Null while `query` is blank. A search covers every item, whatever the range. */
+  search: ItemSearchResult<MapItem> | null
+  /** Nearest to the searched town or to the user first, or else in the given order. */
   visibleItems: MapItem[]
   selectedItem: MapItem | undefined
   camera: Bounds
   selectItem: (itemId: string | null) => void
-  /** Also clears the selection and moves the camera. */
+  /** Both also clear the selection and move the camera. */
   changeRange: (range: SearchRange) => void
+  changeQuery: (query: string) => void
 }
 
 // The camera stays where the user left it, unless a fix lands this far from the one before.
@@ -29,34 +35,64 @@ export function useNearbyItems(
 ): NearbyItems {
   const { radiusMi } = useSettings()
   const [range, setRange] = useState<SearchRange>(radiusMi)
+  const [query, setQuery] = useState('')
   const [selectedId, setSelectedId] = useState<string | null>(null)
-  const [camera, setCamera] = useState(() => getCameraBounds(position, range, items))
+  // Null requests a new camera. That keeps `changeRange` independent of `position`, so a fix skips the range chips.
+  const [rangeCamera, setRangeCamera] = useState<Bounds | null>(null)
   const [previous, setPrevious] = useState({ position, highlightedItem })
-  const selectedItem = items.find(item => item.id === selectedId)
+  const selectedItem = selectedId === null ? undefined : items.find(item => item.id === selectedId)
+
+  // The map moves whenever the camera is a new object, so these must keep their identity between fixes.
+  const search = useMemo(() => (query === '' ? null : searchItems(items, query, getTownPositions())), [items, query])
+  const searchCamera = useMemo(
+    () => search && getCameraBounds(search.matches[0] ?? null, 'all', search.matches),
+    [search]
+  )
+
+  const camera = rangeCamera ?? getCameraBounds(position, range, items)
+  if (!rangeCamera) setRangeCamera(camera)
 
   if (previous.position !== position || previous.highlightedItem !== highlightedItem) {
     setPrevious({ position, highlightedItem })
-    if (highlightedItem && highlightedItem !== previous.highlightedItem) setSelectedId(highlightedItem.id)
+    if (highlightedItem && highlightedItem !== previous.highlightedItem) {
+      setSelectedId(highlightedItem.id)
+      setQuery('')
+    }
 
     const hasJumped =
       position && (!previous.position || calculateDistanceMi(previous.position, position) > RECENTER_DISTANCE_MI)
-    if (hasJumped) setCamera(getCameraBounds(position, range, items))
+    if (hasJumped) setRangeCamera(null)
   }
 
   // A spot saved outside the radius must not seem lost.
-  if (position && selectedItem && range !== 'all' && calculateDistanceMi(position, selectedItem) > range)
+  if (!search && position && selectedItem && range !== 'all' && calculateDistanceMi(position, selectedItem) > range)
     setRange('all')
+
+  function changeRange(nextRange: SearchRange): void {
+    setRange(nextRange)
+    setSelectedId(null)
+    setRangeCamera(null)
+  }
+
+  function changeQuery(nextQuery: string): void {
+    setQuery(nextQuery)
+    setSelectedId(null)
+  }
+
+  const candidates = search?.matches ?? items
 
   return {
     range,
-    visibleItems: position ? findNearby(items, position, range === 'all' ? Infinity : range) : items,
+    query,
+    search,
+    visibleItems:
+      position && !search?.town
+        ? findNearby(candidates, position, search || range === 'all' ? Infinity : range)
+        : candidates,
     selectedItem,
-    camera,
+    camera: searchCamera ?? camera,
     selectItem: setSelectedId,
-    changeRange(nextRange) {
-      setRange(nextRange)
-      setSelectedId(null)
-      setCamera(getCameraBounds(position, nextRange, items))
-    }
+    changeRange,
+    changeQuery
   }
 }
