@@ -17,6 +17,7 @@ import { useBackHandler } from '@/hooks/useBackHandler'
 import { useGoBack } from '@/hooks/useGoBack'
 import { createStylesHook } from '@/hooks/useTheme'
 
+import { Deferred } from './Deferred'
 import { IconButton } from './IconButton'
 import { Text } from './Text'
 
@@ -82,7 +83,7 @@ export function Sheet({ title, preferredHeight = Infinity, accessory, onBack, ch
             {accessory}
             <IconButton icon={X} label="Close" variant="filled" onPress={closeSheet} />
           </View>
-          {children}
+          <Deferred>{children}</Deferred>
         </View>
       </BottomSheet>
     </GestureHandlerRootView>

@@ -8,6 +8,7 @@ import { Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { Backdrop } from '@/components/Backdrop'
 import { BottomBar } from '@/components/BottomBar'
 import { Button } from '@/components/Button'
+import { Deferred } from '@/components/Deferred'
 import { MessageView } from '@/components/MessageView'
 import { Notice } from '@/components/Notice'
 import { Screen } from '@/components/Screen'
@@ -85,10 +86,12 @@ function SpeciesDetail({ species }: { species: Species }): ReactElement {
             <Notice tone="error" icon={Ban} message="This fish may not be kept anywhere in the Gulf. Release it." />
           )}
           <SpeciesFacts species={species} />
-          <SpeciesAccount species={species} />
-          <Text variant="secondary" color="textSecondary">
-            {CATEGORY_LABELS[species.category]} · Family {species.family}
-          </Text>
+          <Deferred>
+            <SpeciesAccount species={species} />
+            <Text variant="secondary" color="textSecondary">
+              {CATEGORY_LABELS[species.category]} · Family {species.family}
+            </Text>
+          </Deferred>
         </View>
       </ScrollView>
       <BottomBar>

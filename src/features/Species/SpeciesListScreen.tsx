@@ -2,6 +2,7 @@ import { useDeferredValue, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { ChipGroup } from '@/components/ChipGroup'
+import { Deferred } from '@/components/Deferred'
 import { Screen } from '@/components/Screen'
 import { TabHeader } from '@/components/ScreenHeader'
 import { SearchField } from '@/components/SearchField'
@@ -29,12 +30,14 @@ export function SpeciesListScreen(): ReactElement {
         <SearchField label="Search fish" placeholder="Redfish, ling, Lutjanus…" value={query} onChangeText={setQuery} />
       </View>
       <ChipGroup label="Category" options={CATEGORY_OPTIONS} value={category} onChange={setCategory} />
-      <SpeciesResults
-        query={deferredQuery}
-        category={category}
-        onClearQuery={() => setQuery('')}
-        onClearCategory={() => setCategory('all')}
-      />
+      <Deferred>
+        <SpeciesResults
+          query={deferredQuery}
+          category={category}
+          onClearQuery={() => setQuery('')}
+          onClearCategory={() => setCategory('all')}
+        />
+      </Deferred>
     </Screen>
   )
 }
