@@ -1,4 +1,4 @@
-import type { ErrorBoundaryProps } from 'expo-router'
+import { usePathname, useRouter, type ErrorBoundaryProps } from 'expo-router'
 import LifeBuoy from 'lucide-react-native/icons/life-buoy'
 import type { ReactElement } from 'react'
 
@@ -7,6 +7,11 @@ import { MessageView } from '@/components/MessageView'
 import { Screen } from '@/components/Screen'
 
 export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
+  const router = useRouter()
+  const isHome = usePathname() === '/'
+  // dismissTo closes stacked screens, and does not switch tabs by itself.
+  const goToHome = (): void => (router.canDismiss() ? router.dismissTo('/') : router.navigate('/'))
+
   return (
     <Screen>
       <MessageView
@@ -14,7 +19,8 @@ export function RenderErrorScreen({ retry }: ErrorBoundaryProps): ReactElement {
         title="Tailspot hit a snag"
         message="This screen couldn’t be shown. Your downloads, spots and estimates are safe."
       >
-        <Button label="Start again" onPress={retry} />
+        <Button label="Try again" onPress={retry} />
+        {!isHome && <Button label="Go to Home" variant="link" onPress={goToHome} />}
       </MessageView>
     </Screen>
   )

@@ -14,6 +14,7 @@ import { useDocumentSync } from '@/features/Regulations/hooks/useDocumentSync'
 import { useColors, useIsDarkScheme } from '@/hooks/useTheme'
 
 import { DatabaseGate } from './DatabaseGate'
+import { RenderErrorScreen } from './RenderErrorScreen'
 
 const FONT_ASSETS = {
   Barlow_400Regular,
@@ -58,7 +59,10 @@ export function RootLayout(): ReactElement | null {
       <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}>
         <StatusBar style="auto" />
         <DatabaseGate>
-          <Stack screenOptions={({ route }) => ({ headerShown: false, ...OPTIONS_BY_ROUTE[route.name] })} />
+          <Stack
+            unstable_screenErrorBoundary={RenderErrorScreen}
+            screenOptions={({ route }) => ({ headerShown: false, ...OPTIONS_BY_ROUTE[route.name] })}
+          />
         </DatabaseGate>
       </ThemeProvider>
     </GestureHandlerRootView>

@@ -2,6 +2,7 @@ import { screen } from 'expo-router/testing-library'
 
 import { createDatabase } from '@/infrastructure/database/createDatabase'
 import { createTestServices } from '@test/createTestServices'
+import { createMemoryStorage } from '@test/fakeDevice'
 import { pressControl } from '@test/interactions'
 import { openTestConnection } from '@test/openTestConnection'
 import { renderApp } from '@test/renderApp'
@@ -78,11 +79,24 @@ describe('a render error', () => {
     expect(screen.queryByText(/storage failure/)).toBeNull()
   })
 
-  it('recovers on Start again', async () => {
+  it('recovers on Try again', async () => {
     const { repairStorage } = await renderWithFailingScreen()
     repairStorage()
 
-    await pressControl('button', 'Start again')
+    await pressControl('button', 'Try again')
+
+    expect(screen.getByText('Gulf saltwater fishing guide')).toBeOnTheScreen()
+  })
+
+  it.each(['/fish', '/species/red-drum', '/fishy-scale'])('leads to Home when %s keeps failing', async path => {
+    const keyValueStorage = createMemoryStorage({
+      'content.species.summary': JSON.stringify({ version: 9999, itemCount: 1 }),
+      'content.species.items': 'malformed JSON'
+    })
+    jest.spyOn(console, 'error').mockImplementation(() => {})
+    await renderApp(path, { ...(await createTestServices()), keyValueStorage })
+
+    await pressControl('button', 'Go to Home')
 
     expect(screen.getByText('Gulf saltwater fishing guide')).toBeOnTheScreen()
   })
