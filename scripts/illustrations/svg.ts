@@ -19,18 +19,18 @@ export function createDocument(size: { width: number; height: number }, ...child
 }
 
 /** A definition, and its URL. The id derives from the content, so that painters share no counter. */
-export function createDefinition(name: string, attributes: Attributes, ...children: string[]): [string, string] {
+function createDefinition(name: string, attributes: Attributes, ...children: string[]): [string, string] {
   const id = `${name}-${getHash(JSON.stringify(attributes) + children.join(''))}`
   return [createElement(name, { id, ...attributes }, ...children), `url(#${id})`]
 }
 
-export function formatPath(curves: Point[][], isClosed: boolean): string {
+function formatPath(curves: Point[][], isClosed: boolean): string {
   const formatPoint = ({ x, y }: Point): string => `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`
   return curves.map(curve => `M${curve.map(formatPoint).join(' ')}${isClosed ? 'Z' : ''}`).join('')
 }
 
 /** The filter region is the bounds of `curves` plus `padding`, since a blur's cost grows with its area. */
-export function applyBlur(content: string, deviation: number, curves: Point[][], padding = 0): string {
+function applyBlur(content: string, deviation: number, curves: Point[][], padding = 0): string {
   if (deviation <= 0) return content
   const { left, top, right, bottom } = getBounds(curves.flat())
   const margin = padding + deviation * 3

@@ -14,13 +14,22 @@ type NoticeProps = {
   message: string
   /** A link button at the end of the row. */
   action?: ReactNode
+  /** Has a screen reader say the message when it appears. Errors do by default. */
+  isAnnounced?: boolean
   style?: StyleProp<ViewStyle>
 }
 
 /** A tinted strip that reports a condition without interrupting. */
-export function Notice({ tone, icon: Icon, message, action, style }: NoticeProps): ReactElement {
+export function Notice({
+  tone,
+  icon: Icon,
+  message,
+  action,
+  isAnnounced = tone === 'error',
+  style
+}: NoticeProps): ReactElement {
   const colors = useColors()
-  useAnnouncement(tone === 'error' ? message : undefined)
+  useAnnouncement(isAnnounced ? message : undefined)
 
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[`${tone}Surface`] }, style]}>

@@ -9,7 +9,7 @@ import { createStylesHook, useColors } from '@/hooks/useTheme'
 
 import { Text } from './Text'
 
-type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
+export type TextFieldProps = Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> & {
   label: string
   /** Shown under the field while it has no error. */
   hint?: string

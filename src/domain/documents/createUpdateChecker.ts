@@ -7,7 +7,7 @@ import { applyManifest } from './recordChanges'
 const DAY_MS = 24 * 60 * 60 * 1000
 
 // Seasons open and close at a few weeks' notice, so an older check earns a warning.
-export const STALE_AFTER_DAYS = 30
+const STALE_AFTER_DAYS = 30
 
 /** `rejected`: the response was not a usable, current manifest. Only `accepted` changes the records. */
 export type CheckResult = 'accepted' | 'unreachable' | 'rejected' | 'unsaved'

@@ -1,8 +1,7 @@
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
-import { useEffect, type ComponentProps, type ReactElement } from 'react'
-import { AccessibilityInfo } from 'react-native'
+import type { ComponentProps, ReactElement } from 'react'
 
 import { Notice } from '@/components/Notice'
 import type { CheckResult } from '@/domain/documents/createUpdateChecker'
@@ -25,12 +24,5 @@ function describeResult({ result, outdatedIds }: CheckResultNoticeProps): Compon
 }
 
 export function CheckResultNotice(props: CheckResultNoticeProps): ReactElement {
-  const notice = describeResult(props)
-
-  // iOS has no live regions.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(notice.message)
-  }, [notice.message])
-
-  return <Notice {...notice} />
+  return <Notice isAnnounced {...describeResult(props)} />
 }

@@ -1,10 +1,6 @@
 import { useState, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
 
-import { Button } from '@/components/Button'
-import { Dialog } from '@/components/Dialog'
-import { TextField } from '@/components/TextField'
-import { SPACING } from '@/constants/theme'
+import { EntryDialog } from '@/components/EntryDialog'
 import { parsePageNumber } from '@/domain/documents/pageNumbers'
 
 type PageDialogProps = { pageCount: number; onSubmit: (pageNumber: number) => void; onDismiss: () => void }
@@ -20,29 +16,20 @@ export function PageDialog({ pageCount, onSubmit, onDismiss }: PageDialogProps):
   }
 
   return (
-    <Dialog title="Go to page" onDismiss={onDismiss}>
-      <TextField
-        autoFocus
-        label="Page number"
-        inputMode="numeric"
-        value={text}
-        hint={`1 to ${pageCount}`}
-        error={isInvalid ? `Enter a page from 1 to ${pageCount}.` : undefined}
-        onChangeText={nextText => {
-          setText(nextText)
-          setIsInvalid(false)
-        }}
-        onSubmitEditing={submitPage}
-      />
-      <View style={styles.actions}>
-        <Button label="Cancel" variant="secondary" onPress={onDismiss} style={styles.action} />
-        <Button label="Go" onPress={submitPage} style={styles.action} />
-      </View>
-    </Dialog>
+    <EntryDialog
+      title="Go to page"
+      submitLabel="Go"
+      label="Page number"
+      inputMode="numeric"
+      value={text}
+      hint={`1 to ${pageCount}`}
+      error={isInvalid ? `Enter a page from 1 to ${pageCount}.` : undefined}
+      onChangeText={nextText => {
+        setText(nextText)
+        setIsInvalid(false)
+      }}
+      onSubmit={submitPage}
+      onCancel={onDismiss}
+    />
   )
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACING.sm },
-  action: { flex: 1 }
-})
