@@ -147,3 +147,18 @@ for (const label of ['Latitude', 'Longitude']) {
     await expect(page.getByLabel(label)).toBeInViewport({ ratio: 1 })
   })
 }
+
+test('a spot saved during a search is shown, also after a tap beside the pins', async ({ page }) => {
+  await openApp(page, '/map/my_spots')
+  await addSpot(page, 'Snapper ledge', '30.2, -86.6')
+  await pressButton(page, 'List')
+  await page.getByRole('searchbox').fill('ledge')
+  await pressButton(page, 'Map')
+  await page.touchscreen.tap(60, 300)
+  await longPress(page, { x: 120, y: 520 })
+  await page.getByLabel('Name').fill('Wreck')
+  await pressButton(page, 'Save spot')
+
+  await expect(page.getByText('2 of 2 within 25 mi')).toBeVisible()
+  await expect(page.getByRole('heading', { name: 'Wreck' })).toBeVisible()
+})

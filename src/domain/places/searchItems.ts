@@ -1,7 +1,7 @@
 import { JURISDICTION_NAMES } from '../documents/jurisdictions'
 import { findNearby } from './findNearby'
 import type { Coordinates } from './geodesy'
-import { GULF_STATES, type Place } from './place'
+import { GULF_STATES, PLACE_TYPE_IDS, type Place } from './place'
 
 /** A place, or a spot, which has no `area`, `state` or `typeId`. */
 type SearchableItem = Pick<Place, 'name' | 'note' | 'lat' | 'lng'> & Partial<Pick<Place, 'area' | 'state' | 'typeId'>>
@@ -51,33 +51,32 @@ function expandWord(word: string): string {
 function getSearchTexts(items: SearchableItem[]): string[] {
   const texts =
     searchTextCache.get(items) ??
-    items.map(({ name, note, area, state, typeId }) =>
-      normalizeText(state ? `${name} ${note} ${area} ${JURISDICTION_NAMES[state]} ${typeId}` : `${name} ${note}`)
-    )
+    items.map(({ name, note, area }) => normalizeText(area ? `${name} ${note} ${area}` : `${name} ${note}`))
   searchTextCache.set(items, texts)
 
   return texts
 }
 
-function filterByWords<Item extends SearchableItem>(items: Item[], words: string[]): Item[] {
+function createWordMatcher(word: string, isLastWord: boolean): (item: SearchableItem, text: string) => boolean {
   // As a substring, a final "la" or "al" would match most rows of the other states.
-  const state = GULF_STATES.find(code => code.toLowerCase() === words.at(-1))
+  const stateCode = isLastWord && GULF_STATES.find(code => code.toLowerCase() === word)
+  if (stateCode) return ({ state }, text) => (state ? state === stateCode : text.includes(word))
+
+  const alternative = expandWord(word)
+  const categories = new Set<string | undefined>([
+    ...GULF_STATES.filter(code => JURISDICTION_NAMES[code].toLowerCase().startsWith(word)),
+    ...PLACE_TYPE_IDS.filter(typeId => typeId.includes(word))
+  ])
+
+  return ({ state, typeId }, text) =>
+    text.includes(word) || text.includes(alternative) || categories.has(state) || categories.has(typeId)
+}
+
+function filterByWords<Item extends SearchableItem>(items: Item[], words: string[]): Item[] {
   const texts = getSearchTexts(items)
-  let indexes = Array.from(items.keys())
+  const matchers = words.map((word, index) => createWordMatcher(word, index === words.length - 1))
 
-  words.forEach((word, wordIndex) => {
-    const isStateCode = state !== undefined && wordIndex === words.length - 1
-    const alternative = ABBREVIATIONS.get(word)
-    indexes = indexes.filter(index => {
-      const itemState = (items[index] as Item).state
-      if (isStateCode && itemState) return itemState === state
-
-      const text = texts[index] as string
-      return text.includes(word) || (alternative !== undefined && text.includes(alternative))
-    })
-  })
-
-  return indexes.map(index => items[index] as Item)
+  return items.filter((item, index) => matchers.every(isMatch => isMatch(item, texts[index] as string)))
 }
 
 /** The towns with the longest name that `words` starts with. There are two Venices and two Freeports. */

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { useAnimatedReaction, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
@@ -28,6 +28,14 @@ type ChartCamera = {
   animateTo: (viewport: Viewport) => void
 }
 
+/** Where the user has moved the view since it jumped to `origin`. */
+type Movement = { origin: Viewport | null; viewport: Viewport }
+
+// Derived, so that a new target is drawn in the render that brings it.
+function getDrawnViewport(target: Viewport | null, movement: Movement | null): Viewport | null {
+  return movement?.origin === target ? movement.viewport : target
+}
+
 function convertToTransform({ x, y, scale }: Viewport): ZoomTransform {
   return { scale, x: (CHART_CENTER.x - x) * scale, y: (CHART_CENTER.y - y) * scale }
 }
@@ -39,29 +47,26 @@ function convertToViewport({ x, y, scale }: ZoomTransform): Viewport {
 
 /** Jumps to `targetViewport` whenever it is a new object. */
 export function useChartCamera(targetViewport: Viewport | null): ChartCamera {
-  const [drawnViewport, setDrawnViewport] = useState<Viewport | null>(null)
+  const [movement, setMovement] = useState<Movement | null>(null)
+  const targetRef = useRef(targetViewport)
   const transform = useSharedValue(INITIAL_TRANSFORM)
   const requestedViewport = useSharedValue<Viewport | null>(null)
   const settleTimer = useSharedValue(0)
 
-  // Set during the render, or a new radius would first be drawn at the old viewport.
-  const [previousTarget, setPreviousTarget] = useState<Viewport | null>(null)
-  if (targetViewport !== previousTarget) {
-    setPreviousTarget(targetViewport)
-    setDrawnViewport(targetViewport)
-  }
-
   useEffect(() => {
     if (!targetViewport) return
+    targetRef.current = targetViewport
     requestedViewport.set(targetViewport)
     transform.set(convertToTransform(targetViewport))
   }, [targetViewport, requestedViewport, transform])
 
   function updateDrawnViewport(viewport: Viewport): void {
-    setDrawnViewport(drawn => {
+    const origin = targetRef.current
+    setMovement(previous => {
+      const drawn = getDrawnViewport(origin, previous)
       const isSame =
         drawn?.scale === viewport.scale && Math.hypot(drawn.x - viewport.x, drawn.y - viewport.y) * drawn.scale < 1
-      return isSame ? drawn : viewport
+      return isSame ? previous : { origin, viewport }
     })
   }
 
@@ -91,5 +96,5 @@ export function useChartCamera(targetViewport: Viewport | null): ChartCamera {
   const getViewport = (): Viewport => convertToViewport(transform.get())
   const animateTo = (viewport: Viewport): void => transform.set(withTiming(convertToTransform(viewport)))
 
-  return { transform, drawnViewport, getViewport, animateTo }
+  return { transform, drawnViewport: getDrawnViewport(targetViewport, movement), getViewport, animateTo }
 }

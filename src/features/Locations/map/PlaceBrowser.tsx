@@ -18,6 +18,7 @@ import { formatRadius } from '@/domain/settings/settings'
 import { useIsOffline } from '@/hooks/useIsOffline'
 
 import { OfflineChart } from '../chart/OfflineChart'
+import { DeferredMap } from './DeferredMap'
 import { EmptyRange } from './EmptyRange'
 import { EmptySearch } from './EmptySearch'
 import { ItemCard } from './ItemCard'
@@ -28,7 +29,6 @@ import { MapButtons } from './MapButtons'
 import type { MapItem } from './mapItem'
 import { RangeChips } from './RangeChips'
 import { useNearbyItems } from './useNearbyItems'
-import { useStablePins } from './useStablePins'
 import { useUserLocation } from './useUserLocation'
 
 type PlaceBrowserProps = {
@@ -74,13 +74,11 @@ export function PlaceBrowser({
   const position = locationState.status === 'located' ? locationState.fix : null
   const { range, query, search, visibleItems, selectedItem, camera, selectItem, changeRange, changeQuery } =
     useNearbyItems(items, position, highlightedItem)
-  const pins = useStablePins(visibleItems)
   const [isListShown, setIsListShown] = useState(false)
   const [prefersChart, setPrefersChart] = useState(false)
   const [cardHeight, setCardHeight] = useState(0)
 
   const canShowStreetMap = StreetMap !== null && !isOffline
-  const PlaceMap = canShowStreetMap && !prefersChart ? StreetMap : OfflineChart
   const radiusMi = position && !search && range !== 'all' ? range : null
   const isFooterShown = footer !== undefined && !search && !(selectedItem && windowHeight < SHORT_SCREEN_HEIGHT)
   const homeBarHeight = isFooterShown ? 0 : insets.bottom
@@ -171,12 +169,13 @@ export function PlaceBrowser({
       </View>
       <View style={styles.body}>
         {!isListShown && (
-          <PlaceMap
+          <DeferredMap
+            component={canShowStreetMap && !prefersChart ? StreetMap : OfflineChart}
             camera={camera}
             bottomInset={card ? cardHeight : homeBarHeight}
             userPosition={position}
             radiusMi={radiusMi}
-            pins={pins}
+            pins={visibleItems}
             selectedPinId={selectedItem?.id ?? null}
             onSelectPin={selectItem}
             onLongPress={onLongPress}

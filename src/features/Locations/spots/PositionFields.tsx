@@ -130,9 +130,6 @@ export function PositionFields({ form, shouldPrefill, focusHandlers }: PositionF
           </View>
         ))}
       </View>
-      <Text variant="secondary" color="textSecondary" isTabular>
-        {getHint()}
-      </Text>
       {position && !isNearGulf(position) && (
         <Notice
           tone="warning"
@@ -151,6 +148,9 @@ export function PositionFields({ form, shouldPrefill, focusHandlers }: PositionF
           }
         />
       )}
+      <Text variant="secondary" color="textSecondary" isTabular>
+        {getHint()}
+      </Text>
       <Button label="Use my position" icon={LocateFixed} variant="secondary" onPress={startRequest} />
     </View>
   )
