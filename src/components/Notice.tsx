@@ -4,6 +4,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 
 import { RADIUS, SPACING, type Tone } from '@/constants/theme'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
+import { useIsLargeText } from '@/hooks/useTextScale'
 import { useColors } from '@/hooks/useTheme'
 
 import { Text } from './Text'
@@ -29,11 +30,12 @@ export function Notice({
   style
 }: NoticeProps): ReactElement {
   const colors = useColors()
+  const isLargeText = useIsLargeText()
   useAnnouncement(isAnnounced ? message : undefined)
 
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[`${tone}Surface`] }, style]}>
-      <View style={styles.body}>
+      <View style={[styles.body, isLargeText && styles.fullWidth]}>
         <Icon color={colors[tone]} size={18} style={styles.icon} />
         <Text variant="secondaryStrong" color={tone} style={styles.message}>
           {message}
@@ -61,6 +63,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingVertical: SPACING.sm
   },
+  fullWidth: { flexBasis: '100%' },
   icon: { flexShrink: 0 },
   message: { flex: 1 }
 })

@@ -9,9 +9,15 @@ import { createStylesHook, useColors } from '@/hooks/useTheme'
 
 import { IconButton } from './IconButton'
 
-type SearchFieldProps = { label: string; placeholder: string; value: string; onChangeText: (text: string) => void }
+type SearchFieldProps = {
+  label: string
+  placeholder: string
+  value: string
+  onChangeText: (text: string) => void
+  autoFocus?: boolean
+}
 
-export function SearchField({ label, placeholder, value, onChangeText }: SearchFieldProps): ReactElement {
+export function SearchField({ label, placeholder, value, onChangeText, autoFocus }: SearchFieldProps): ReactElement {
   const colors = useColors()
   const styles = useStyles()
   const { fontFamily, fontSize } = useTypography('body', 1.4)
@@ -25,6 +31,7 @@ export function SearchField({ label, placeholder, value, onChangeText }: SearchF
         allowFontScaling={false}
         autoCapitalize="none"
         autoCorrect={false}
+        autoFocus={autoFocus}
         enterKeyHint="search"
         placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}

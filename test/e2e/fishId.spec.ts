@@ -69,3 +69,11 @@ test.describe('the full-screen drawing', () => {
     await expect.poll(async () => Math.abs((await getBox()).x)).toBeLessThan(1)
   })
 })
+
+test('fast typing that shrinks the list leaves the right row', async ({ page }) => {
+  await openApp(page, '/fish')
+
+  await page.getByRole('searchbox').pressSequentially('speckled trout')
+
+  await expect(getRows(page)).toHaveText([/^Spotted Seatrout/])
+})

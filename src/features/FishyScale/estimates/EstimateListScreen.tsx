@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import { useRouter } from 'expo-router'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Scale from 'lucide-react-native/icons/scale'
@@ -10,6 +9,7 @@ import { Button } from '@/components/Button'
 import { LoadingView } from '@/components/LoadingView'
 import { MessageView } from '@/components/MessageView'
 import { Notice } from '@/components/Notice'
+import { RecyclingList } from '@/components/RecyclingList'
 import { Screen } from '@/components/Screen'
 import { StackHeader } from '@/components/ScreenHeader'
 import { SPACING } from '@/constants/theme'
@@ -58,7 +58,7 @@ function EstimateList(): ReactElement {
 
   return (
     <>
-      <FlashList
+      <RecyclingList
         data={estimates}
         keyExtractor={estimate => estimate.id}
         renderItem={({ item }) => <EstimateCard estimate={item} onEdit={openEditor} onDelete={setEstimateToDelete} />}

@@ -1,14 +1,14 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { StatusBar } from 'expo-status-bar'
 import SearchX from 'lucide-react-native/icons/search-x'
 import X from 'lucide-react-native/icons/x'
-import { useRef, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { Modal, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Button } from '@/components/Button'
 import { IconButton } from '@/components/IconButton'
 import { MessageView } from '@/components/MessageView'
+import { RecyclingList } from '@/components/RecyclingList'
 import { Screen } from '@/components/Screen'
 import { TabHeader } from '@/components/ScreenHeader'
 import { SearchField } from '@/components/SearchField'
@@ -40,12 +40,6 @@ export function SpeciesPicker({ selectedId, onSelect, onClose }: SpeciesPickerPr
   const insets = useSafeAreaInsets()
   const [query, setQuery] = useState('')
   const options = useSpeciesOptions(query)
-  const listRef = useRef<FlashListRef<SpeciesOption>>(null)
-
-  function changeQuery(newQuery: string): void {
-    setQuery(newQuery)
-    listRef.current?.scrollToOffset({ offset: 0, animated: false })
-  }
 
   return (
     <Modal
@@ -59,7 +53,7 @@ export function SpeciesPicker({ selectedId, onSelect, onClose }: SpeciesPickerPr
       <Screen>
         <TabHeader title={TITLE} accessory={<IconButton icon={X} label="Close" variant="filled" onPress={onClose} />} />
         <View style={styles.search}>
-          <SearchField label="Search species" placeholder="Name or nickname" value={query} onChangeText={changeQuery} />
+          <SearchField label="Search species" placeholder="Name or nickname" value={query} onChangeText={setQuery} />
         </View>
         {options.length === 0 ? (
           <MessageView
@@ -70,17 +64,13 @@ export function SpeciesPicker({ selectedId, onSelect, onClose }: SpeciesPickerPr
             <Button label="Use Generic" onPress={() => onSelect(GENERIC_SPECIES)} />
           </MessageView>
         ) : (
-          <FlashList
-            ref={listRef}
+          <RecyclingList
+            scrollResetKey={query}
             data={options}
             keyExtractor={option => option.species.id}
             renderItem={({ item }) => (
               <SpeciesOptionRow option={item} isSelected={item.species.id === selectedId} onSelect={onSelect} />
             )}
-            keyboardDismissMode="on-drag"
-            keyboardShouldPersistTaps="handled"
-            // The best match must stay at the top as results change.
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={{ paddingBottom: insets.bottom }}
           />
         )}

@@ -1,7 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { useEffect, useLayoutEffect, useRef, type ReactElement } from 'react'
-import { Keyboard, StyleSheet, View, type ViewProps } from 'react-native'
+import type { ReactElement } from 'react'
+import { Keyboard, StyleSheet, View } from 'react-native'
 
+import { RecyclingList } from '@/components/RecyclingList'
 import type { Coordinates } from '@/domain/places/geodesy'
 import { createStylesHook } from '@/hooks/useTheme'
 
@@ -27,29 +27,18 @@ export function ItemList({
   bottomInset,
   onSelect
 }: ItemListProps): ReactElement {
-  const listRef = useRef<FlashListRef<MapItem>>(null)
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false })
-  }, [scrollResetKey])
-
   function selectItem(itemId: string): void {
     Keyboard.dismiss()
     onSelect(itemId)
   }
 
   return (
-    <FlashList
-      ref={listRef}
+    <RecyclingList
+      scrollResetKey={scrollResetKey}
       testID="place-list"
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       data={items}
       keyExtractor={item => item.id}
-      // By default the list follows its first visible row, and would scroll away from the top when a fix reorders it.
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: bottomInset }}
-      CellRendererComponent={Cell}
       ListHeaderComponent={Separator}
       ListFooterComponent={Separator}
       ItemSeparatorComponent={Separator}
@@ -58,20 +47,6 @@ export function ItemList({
       )}
     />
   )
-}
-
-/** Routes a late layout event to the current handler. FlashList 2.0 throws on an index beyond a shortened `data`. */
-function Cell({ onLayout, ...props }: ViewProps): ReactElement {
-  const handlerRef = useRef<ViewProps['onLayout']>(undefined)
-
-  useLayoutEffect(() => {
-    handlerRef.current = onLayout
-    return () => {
-      handlerRef.current = undefined
-    }
-  }, [onLayout])
-
-  return <View {...props} onLayout={event => handlerRef.current?.(event)} />
 }
 
 function Separator(): ReactElement {

@@ -74,10 +74,12 @@ export function PlaceBrowser({
   const position = locationState.status === 'located' ? locationState.fix : null
   const { range, query, search, visibleItems, selectedItem, camera, selectItem, changeRange, changeQuery } =
     useNearbyItems(items, position, highlightedItem)
-  const [isListShown, setIsListShown] = useState(false)
+  // `search` is the list with its search field focused.
+  const [view, setView] = useState<'map' | 'list' | 'search'>('map')
   const [prefersChart, setPrefersChart] = useState(false)
   const [cardHeight, setCardHeight] = useState(0)
 
+  const isListShown = view !== 'map'
   const canShowStreetMap = StreetMap !== null && !isOffline
   const radiusMi = position && !search && range !== 'all' ? range : null
   const isFooterShown = footer !== undefined && !search && !(selectedItem && windowHeight < SHORT_SCREEN_HEIGHT)
@@ -87,7 +89,8 @@ export function PlaceBrowser({
 
   const switchMap = (): void => setPrefersChart(!prefersChart)
   const centerMap = (): void => changeRange(range)
-  const showList = (): void => setIsListShown(true)
+  const showList = (): void => setView('list')
+  const openSearch = (): void => setView('search')
   const clearSearch = (): void => changeQuery('')
 
   function getMapAction(): 'center' | 'openSearch' | 'clearSearch' | null {
@@ -147,7 +150,7 @@ export function PlaceBrowser({
             label={isListShown ? 'Map' : 'List'}
             icon={isListShown ? MapIcon : List}
             variant="secondary"
-            onPress={() => setIsListShown(!isListShown)}
+            onPress={() => setView(isListShown ? 'map' : 'list')}
           />
         }
       />
@@ -156,6 +159,7 @@ export function PlaceBrowser({
           <SearchField
             label={`Search ${pluralNoun}`}
             placeholder={SEARCH_PLACEHOLDERS[pluralNoun]}
+            autoFocus={view === 'search'}
             value={query}
             onChangeText={changeQuery}
           />
@@ -199,7 +203,7 @@ export function PlaceBrowser({
               action={getMapAction()}
               onSwitchMap={switchMap}
               onCenter={centerMap}
-              onOpenSearch={showList}
+              onOpenSearch={openSearch}
               onClearSearch={clearSearch}
             />
           )}

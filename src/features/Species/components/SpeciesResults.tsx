@@ -1,10 +1,10 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import SearchX from 'lucide-react-native/icons/search-x'
-import { useEffect, useRef, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { Button } from '@/components/Button'
 import { MessageView } from '@/components/MessageView'
+import { RecyclingList } from '@/components/RecyclingList'
 import { Text } from '@/components/Text'
 import { SPACING } from '@/constants/theme'
 import { useSpeciesSearch } from '@/contexts/speciesSearch'
@@ -42,13 +42,8 @@ type SpeciesResultsProps = {
 }
 
 export function SpeciesResults({ query, category, onClearQuery, onClearCategory }: SpeciesResultsProps): ReactElement {
-  const listRef = useRef<FlashListRef<ListItem>>(null)
   const matches = useSpeciesSearch(query)
   const results = matches.filter(({ species }) => category === 'all' || species.category === category)
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false })
-  }, [query, category])
 
   if (matches.length === 0) {
     return (
@@ -75,15 +70,12 @@ export function SpeciesResults({ query, category, onClearQuery, onClearCategory 
   }
 
   return (
-    <FlashList
-      ref={listRef}
+    <RecyclingList
+      scrollResetKey={`${category} ${query}`}
       data={query.trim() === '' ? insertInitials(results) : results}
       renderItem={renderItem}
       keyExtractor={item => (typeof item === 'string' ? item : item.species.id)}
       getItemType={item => typeof item}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
     />
   )
 }
