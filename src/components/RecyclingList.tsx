@@ -7,6 +7,7 @@ type RecyclingListProps<Item> = FlashListProps<Item> & {
   scrollResetKey?: string
 }
 
+/** Never derive `data` from a deferred value: FlashList changes its layouts during render, before React commits. */
 export function RecyclingList<Item>({ scrollResetKey, ...props }: RecyclingListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null)
 

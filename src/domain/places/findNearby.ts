@@ -21,11 +21,10 @@ export function findNearby<Item extends Coordinates>(items: Item[], origin: Coor
     if (distanceMi <= radiusMi) sortKeys[matchCount++] = ((distanceMi * SORT_STEPS_PER_MILE) | 0) * itemCount + index
   }
 
+  const sortedKeys = sortKeys.subarray(0, matchCount).sort()
   const matches: Item[] = []
-  sortKeys
-    .subarray(0, matchCount)
-    .sort()
-    .forEach(sortKey => matches.push(items[sortKey % itemCount] as Item))
+  for (let index = 0; index < matchCount; index++)
+    matches[index] = items[(sortedKeys[index] as number) % itemCount] as Item
 
   return matches
 }

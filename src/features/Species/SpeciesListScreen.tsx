@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { ChipGroup } from '@/components/ChipGroup'
@@ -20,8 +20,6 @@ const CATEGORY_OPTIONS = [
 export function SpeciesListScreen(): ReactElement {
   const [query, setQuery] = useState('')
   const [category, setCategory] = useState<SpeciesCategory | 'all'>('all')
-  // The field shows a keystroke first, and the rows follow in a render that the next keystroke can interrupt.
-  const deferredQuery = useDeferredValue(query)
 
   return (
     <Screen>
@@ -32,7 +30,7 @@ export function SpeciesListScreen(): ReactElement {
       <ChipGroup label="Category" options={CATEGORY_OPTIONS} value={category} onChange={setCategory} />
       <Deferred>
         <SpeciesResults
-          query={deferredQuery}
+          query={query}
           category={category}
           onClearQuery={() => setQuery('')}
           onClearCategory={() => setCategory('all')}

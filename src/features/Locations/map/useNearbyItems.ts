@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react'
+import { useMemo, useState } from 'react'
 
 import { useSettings } from '@/contexts/settings'
 import { findNearby } from '@/domain/places/findNearby'
@@ -42,13 +42,8 @@ export function useNearbyItems(
   const [previous, setPrevious] = useState({ position, highlightedItem })
   const selectedItem = selectedId === null ? undefined : items.find(item => item.id === selectedId)
 
-  // A keystroke shows first, and its matches render in slices after it.
-  const deferredQuery = useDeferredValue(query)
   // The map moves whenever the camera is a new object, so these must keep their identity between fixes.
-  const search = useMemo(
-    () => (deferredQuery === '' ? null : searchItems(items, deferredQuery, getTownPositions())),
-    [items, deferredQuery]
-  )
+  const search = useMemo(() => (query === '' ? null : searchItems(items, query, getTownPositions())), [items, query])
   const searchCamera = useMemo(
     () => search && getCameraBounds(search.matches[0] ?? null, 'all', search.matches),
     [search]
