@@ -10,9 +10,19 @@ export function emulatePhoneRuntime(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() })
   // A browser would start dragging a picture instead of panning it.
   addEventListener('dragstart', event => event.preventDefault())
+  preventClippedScrolling()
   emulateBackButton()
   emulateTextScale(Number(previewControls.getState().textScale))
   emulateInsets(INSETS[previewControls.getState().insets])
+}
+
+// A browser scrolls even a clipped view to reveal an element, which leaves a sheet that was still rising out of place.
+function preventClippedScrolling(): void {
+  function resetScroll({ target }: Event): void {
+    if (target instanceof HTMLDivElement && getComputedStyle(target).overflow === 'hidden') target.scrollTo(0, 0)
+  }
+
+  addEventListener('scroll', resetScroll, { capture: true })
 }
 
 function emulateBackButton(): void {
