@@ -10,19 +10,11 @@ export function emulatePhoneRuntime(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() })
   // A browser would start dragging a picture instead of panning it.
   addEventListener('dragstart', event => event.preventDefault())
-  preventClippedScrolling()
+  // A browser scrolls a hidden overflow to reveal an element, which displaces a sheet that has not risen yet.
+  addStyleRule(`div[style*='overflow: hidden'] { overflow: clip !important }`)
   emulateBackButton()
   emulateTextScale(Number(previewControls.getState().textScale))
   emulateInsets(INSETS[previewControls.getState().insets])
-}
-
-// A browser scrolls even a clipped view to reveal an element, which leaves a sheet that was still rising out of place.
-function preventClippedScrolling(): void {
-  function resetScroll({ target }: Event): void {
-    if (target instanceof HTMLDivElement && getComputedStyle(target).overflow === 'hidden') target.scrollTo(0, 0)
-  }
-
-  addEventListener('scroll', resetScroll, { capture: true })
 }
 
 function emulateBackButton(): void {
@@ -48,7 +40,11 @@ function emulateTextScale(fontScale: number): void {
 
 // The safe-area library reads the insets from the padding of a hidden element.
 function emulateInsets({ top, bottom }: { top: number; bottom: number }): void {
+  addStyleRule(`div[style*='safe-area-inset'] { padding: ${top}px 0 ${bottom}px !important }`)
+}
+
+function addStyleRule(rule: string): void {
   const style = document.createElement('style')
-  style.textContent = `div[style*='safe-area-inset'] { padding: ${top}px 0 ${bottom}px !important }`
+  style.textContent = rule
   document.head.append(style)
 }
