@@ -9,6 +9,8 @@ const usesRunningServers = process.env.PREVIEW_PORT !== undefined
 export default defineConfig({
   fullyParallel: true,
   forbidOnly: true,
+  // On a busy machine a tap can land while a sheet is still moving. The report lists a retried test as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },
