@@ -81,6 +81,8 @@ test('tapping groups zooms in until a pin opens its card', async ({ page }) => {
 
 test('a pinch separates the pins and keeps their size', async ({ page }) => {
   await openApp(page, '/map/boat_ramp')
+  await page.getByLabel('Your position').waitFor()
+  await page.waitForTimeout(ZOOM_SETTLE_TIME_MS)
   const group = page.getByLabel(await listMarkers(page).first().getAttribute('aria-label'), { exact: true })
   await pinchOpen(page, await getCenter(group))
 
