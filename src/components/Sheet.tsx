@@ -17,7 +17,6 @@ import { useBackHandler } from '@/hooks/useBackHandler'
 import { useGoBack } from '@/hooks/useGoBack'
 import { createStylesHook } from '@/hooks/useTheme'
 
-import { Deferred } from './Deferred'
 import { IconButton } from './IconButton'
 import { Text } from './Text'
 
@@ -83,7 +82,7 @@ export function Sheet({ title, preferredHeight = Infinity, accessory, onBack, ch
             {accessory}
             <IconButton icon={X} label="Close" variant="filled" onPress={closeSheet} />
           </View>
-          <Deferred>{children}</Deferred>
+          {children}
         </View>
       </BottomSheet>
     </GestureHandlerRootView>
