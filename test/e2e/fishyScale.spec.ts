@@ -1,13 +1,12 @@
 import {
   chooseSpecies,
-  clickButton,
   openNewestEstimate,
   saveEstimate,
   searchSpecies,
   typeMeasurement,
   typeSize
 } from './fishyScaleActions'
-import { expect, openApp, setControls, test } from './fixtures'
+import { expect, openApp, pressButton, setControls, test } from './fixtures'
 
 const getReadout = page => page.getByTestId('weight-readout')
 const getLengthWheel = page => page.getByRole('slider', { name: 'length' })
@@ -63,19 +62,19 @@ test.describe('in the sheet', () => {
   test('acceptance check 8: My estimates follows a save, an edit and a delete', async ({ page }) => {
     await typeSize(page, '30', '20')
     await saveEstimate(page)
-    await clickButton(page, 'My estimates (1)')
+    await pressButton(page, 'My estimates (1)')
     await expect(page.getByTestId('estimate')).toHaveText(/Generic.*30 × 20 in.*15\.0 lb/)
 
     await openNewestEstimate(page)
     await page.getByRole('textbox', { name: 'Note' }).fill('Off the jetty')
-    await clickButton(page, 'Save changes')
+    await pressButton(page, 'Save changes')
     await expect(page.getByTestId('estimate')).toContainText('Off the jetty')
 
-    await clickButton(page, 'Delete Generic, 15.0 lb')
-    await clickButton(page, 'Delete')
+    await pressButton(page, 'Delete Generic, 15.0 lb')
+    await pressButton(page, 'Delete')
     await expect(page.getByText('No estimates yet')).toBeVisible()
 
-    await clickButton(page, 'Weigh a fish')
+    await pressButton(page, 'Weigh a fish')
     await expectLength(page, '30 inches')
   })
 
@@ -119,7 +118,7 @@ test.describe('in the sheet', () => {
     await page.mouse.down()
     await expectLength(page, '80 inches')
     await page.mouse.up()
-    await clickButton(page, 'Decrease length')
+    await pressButton(page, 'Decrease length')
 
     await expectLength(page, '79.75 inches')
   })
@@ -132,7 +131,7 @@ test.describe('in the sheet', () => {
     await page.getByText('Saved to My estimates').waitFor()
 
     await page.reload()
-    await clickButton(page, 'My estimates (1)')
+    await pressButton(page, 'My estimates (1)')
 
     await expect(page.getByTestId('estimate')).toHaveText(/Red Drum.*76\.2 × 50\.8 cm.*6\.8 kg/)
   })
@@ -154,7 +153,7 @@ test.describe('in the sheet', () => {
   test('the measuring guide returns with the dials unchanged', async ({ page }) => {
     await typeSize(page, '27½', '15')
 
-    await clickButton(page, 'How to measure')
+    await pressButton(page, 'How to measure')
     await page
       .getByRole('dialog', { name: /measure/i })
       .getByRole('button', { name: 'Close' })
@@ -166,15 +165,15 @@ test.describe('in the sheet', () => {
 
   test('a failed edit keeps the note, and a retry stores it', async ({ page }) => {
     await saveEstimate(page)
-    await clickButton(page, 'My estimates (1)')
+    await pressButton(page, 'My estimates (1)')
     await openNewestEstimate(page)
     await page.getByRole('textbox', { name: 'Note' }).fill('Live shrimp')
 
     await setControls(page, { database: 'unwritable' })
-    await clickButton(page, 'Save changes')
+    await pressButton(page, 'Save changes')
     await expect(page.getByText('Not saved.')).toBeVisible()
     await setControls(page, { database: 'normal' })
-    await clickButton(page, 'Save changes')
+    await pressButton(page, 'Save changes')
 
     await expect(page.getByTestId('estimate')).toContainText('Live shrimp')
   })

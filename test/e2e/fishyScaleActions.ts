@@ -1,14 +1,12 @@
 import type { Page } from '@playwright/test'
 
-export async function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click()
-}
+import { pressButton } from './fixtures'
 
 /** Opens typed entry by a tap on the wheel's value, which works at every screen size. */
 export async function typeMeasurement(page: Page, dialName: string, text: string): Promise<void> {
   await page.getByRole('slider', { name: dialName }).click()
   await page.getByRole('alertdialog').getByRole('textbox').fill(text)
-  await clickButton(page, 'Set')
+  await pressButton(page, 'Set')
 }
 
 export async function typeSize(page: Page, length: string, girth: string): Promise<void> {
@@ -17,7 +15,7 @@ export async function typeSize(page: Page, length: string, girth: string): Promi
 }
 
 export async function searchSpecies(page: Page, query: string): Promise<void> {
-  await clickButton(page, /change species/)
+  await pressButton(page, /change species/)
   await page.getByRole('searchbox').fill(query)
 }
 
@@ -27,7 +25,7 @@ export async function chooseSpecies(page: Page, commonName: string): Promise<voi
 }
 
 export async function saveEstimate(page: Page): Promise<void> {
-  await clickButton(page, 'Save estimate')
+  await pressButton(page, 'Save estimate')
   await page.getByText('Saved to My estimates').waitFor()
 }
 

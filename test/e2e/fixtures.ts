@@ -40,6 +40,10 @@ export async function setControls(page: Page, changes: Partial<PreviewControls>)
   )
 }
 
+export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).first().click()
+}
+
 /** Spreads two fingers from `center`, to three times their first distance. */
 export async function pinchOpen(page: Page, center: { x: number; y: number }): Promise<void> {
   const session = await page.context().newCDPSession(page)

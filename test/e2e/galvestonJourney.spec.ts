@@ -1,5 +1,4 @@
-import { expect, openApp, test } from './fixtures'
-import { pressButton } from './locationsActions'
+import { expect, openApp, pressButton, test } from './fixtures'
 
 test('a visitor to Galveston, in metric and with location denied, finds a ramp, bait and a knot for braid', async ({
   page

@@ -1,7 +1,7 @@
 import { POSITION_PRESETS } from '@dev/controls/controlSchema'
 
-import { expect, openApp, pinchOpen, setControls, test } from './fixtures'
-import { addSpot, longPress, pressButton } from './locationsActions'
+import { expect, openApp, pinchOpen, pressButton, setControls, test } from './fixtures'
+import { addSpot, longPress } from './locationsActions'
 
 // Longer than the camera's animation and the redraw after it.
 const ZOOM_SETTLE_TIME_MS = 2000

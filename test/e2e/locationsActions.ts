@@ -1,11 +1,9 @@
 import type { Page } from '@playwright/test'
 
+import { pressButton } from './fixtures'
+
 // Longer than the long-press threshold of 500 ms.
 const HOLD_TIME_MS = 800
-
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).first().click()
-}
 
 export async function longPress(page: Page, { x, y }: { x: number; y: number }): Promise<void> {
   await page.mouse.click(x, y, { delay: HOLD_TIME_MS })

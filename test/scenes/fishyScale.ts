@@ -2,14 +2,13 @@ import type { Page } from '@playwright/test'
 
 import {
   chooseSpecies,
-  clickButton,
   openNewestEstimate,
   saveEstimate,
   searchSpecies,
   typeMeasurement,
   typeSize
 } from '../e2e/fishyScaleActions'
-import { setControls } from '../e2e/fixtures'
+import { pressButton, setControls } from '../e2e/fixtures'
 import type { Scene } from './scene'
 
 const GENERIC_PATH = '/fishy-scale'
@@ -19,7 +18,7 @@ const NOTE = 'Gold spoon on the falling tide, east side of the jetty. Released.'
 
 async function openEstimateList(page: Page): Promise<void> {
   await saveEstimate(page)
-  await clickButton(page, /^My estimates/)
+  await pressButton(page, /^My estimates/)
 }
 
 async function editNote(page: Page): Promise<void> {
@@ -55,14 +54,14 @@ export const scenes: Scene[] = [
     name: 'fishy-scale-save-failed',
     path: RED_DRUM_PATH,
     controls: { database: 'unwritable' },
-    prepare: page => clickButton(page, 'Save estimate')
+    prepare: page => pressButton(page, 'Save estimate')
   },
   { name: 'estimates-empty', path: '/estimates' },
   {
     name: 'estimates-unreadable',
     path: '/estimates',
     controls: { database: 'unopenable' },
-    prepare: page => clickButton(page, 'Continue without it')
+    prepare: page => pressButton(page, 'Continue without it')
   },
   {
     name: 'estimates',
@@ -74,7 +73,7 @@ export const scenes: Scene[] = [
       await chooseSpecies(page, 'Red Drum')
       await typeSize(page, '27 1/2', '14.75')
       await editNote(page)
-      await clickButton(page, 'Save changes')
+      await pressButton(page, 'Save changes')
     }
   },
   {
@@ -82,7 +81,7 @@ export const scenes: Scene[] = [
     path: RED_DRUM_PATH,
     prepare: async page => {
       await openEstimateList(page)
-      await clickButton(page, /^Delete Red Drum/)
+      await pressButton(page, /^Delete Red Drum/)
     }
   },
   { name: 'estimates-editor', path: RED_DRUM_PATH, prepare: editNote },
@@ -92,7 +91,7 @@ export const scenes: Scene[] = [
     prepare: async page => {
       await editNote(page)
       await setControls(page, { database: 'unwritable' })
-      await clickButton(page, 'Save changes')
+      await pressButton(page, 'Save changes')
     }
   },
   { name: 'estimates-editor-missing', path: '/estimates/deleted' }

@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test'
 
 import { POSITION_PRESETS } from '@dev/controls/controlSchema'
 
-import { addSpot, pressButton } from '../e2e/locationsActions'
+import { pressButton } from '../e2e/fixtures'
+import { addSpot } from '../e2e/locationsActions'
 import type { Scene } from './scene'
 
 const RAMPS = '/map/boat_ramp'
