@@ -1,4 +1,4 @@
-import { SPECIES_DRAWINGS } from '@assets/illustrations/species'
+import { DRAWING_LOADERS } from '@assets/illustrations/species'
 import { Image } from 'expo-image'
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
@@ -26,7 +26,7 @@ export function SpeciesImage({
   accessibilityLabel,
   style
 }: SpeciesImageProps): ReactElement {
-  const drawing = SPECIES_DRAWINGS[species.id]
+  const drawing = DRAWING_LOADERS[species.id]?.()
   const url = isThumbnail ? species.thumbUrl : species.illustrationUrl
   const isLabeled = accessibilityLabel !== undefined
 
@@ -41,7 +41,6 @@ export function SpeciesImage({
       {drawing ? (
         <Image
           source={isThumbnail ? drawing.thumbnail : drawing.image}
-          recyclingKey={species.id}
           contentFit="contain"
           // A downscaled bitmap would blur under zoom.
           allowDownscaling={isThumbnail}
@@ -67,7 +66,7 @@ function RemoteImage({ url }: { url: string }): ReactElement {
       {!isLoaded && (
         <Image
           testID="species-silhouette"
-          source={SPECIES_DRAWINGS.generic?.thumbnail}
+          source={DRAWING_LOADERS.generic?.().thumbnail}
           tintColor={colors.inactive}
           contentFit="contain"
           accessibilityLabel=""

@@ -1,4 +1,4 @@
-import { SPECIES_DRAWINGS } from '@assets/illustrations/species'
+import { DRAWING_LOADERS } from '@assets/illustrations/species'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Svg, { Circle, G, Path, Text as SvgText } from 'react-native-svg'
@@ -18,7 +18,7 @@ const RING_RADIUS = 27
 /** The drawing, with a numbered ring around each identifying mark. */
 export function MarkedDrawing({ species }: { species: Species }): ReactElement {
   const colors = useColors()
-  const extent = SPECIES_DRAWINGS[species.id]?.geometry ?? FULL_CANVAS
+  const extent = DRAWING_LOADERS[species.id]?.().geometry ?? FULL_CANVAS
   const marks = layOutMarkBadges(species.markPoints, extent)
   // The frame is centered on the canvas, and just tall enough for the fish and its badges.
   const centerY = DRAWING_CANVAS.height / 2
