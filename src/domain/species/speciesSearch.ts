@@ -9,4 +9,6 @@ export type SpeciesSearchResult = {
 export type SpeciesSearchIndex = {
   /** Best match first, then A–Z. A blank `query` returns every species, A–Z. */
   searchSpecies: (query: string) => SpeciesSearchResult[]
+  /** Does part of the work that the first search would do. Returns true while more remains. */
+  indexNextBatch: () => boolean
 }

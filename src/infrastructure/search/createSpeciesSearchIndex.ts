@@ -2,7 +2,8 @@ import type { Species } from '@/domain/species/species'
 import type { SpeciesSearchIndex, SpeciesSearchResult } from '@/domain/species/speciesSearch'
 
 import {
-  buildNameIndex,
+  addSpeciesNames,
+  createNameIndex,
   findExactMatches,
   findFuzzyMatches,
   findMisspelledCommonNames,
@@ -13,6 +14,9 @@ import { splitWords } from './searchTerms'
 
 // About three times the longest name. A longer query matches nothing and is not tokenized.
 const MAX_QUERY_LENGTH = 100
+
+// About a quarter of a frame's work.
+const INDEX_BATCH_SIZE = 60
 
 function sortByCommonName(speciesList: Species[]): { species: Species; sortKey: string }[] {
   return speciesList
@@ -80,7 +84,20 @@ export function createSpeciesSearchIndex(speciesList: Species[]): SpeciesSearchI
   const entries = sortByCommonName(speciesList)
   const sortedSpecies = entries.map(({ species }) => species)
   const allResults = sortedSpecies.map(species => ({ species, matchedName: null }))
-  let index: NameIndex | undefined
+  const index = createNameIndex()
+  let indexedCount = 0
+
+  function indexSpecies(count: number): void {
+    for (const species of sortedSpecies.slice(indexedCount, indexedCount + count)) {
+      addSpeciesNames(index, species, indexedCount++)
+    }
+  }
+
+  function indexNextBatch(): boolean {
+    indexSpecies(INDEX_BATCH_SIZE)
+
+    return indexedCount < sortedSpecies.length
+  }
 
   function searchSpecies(query: string): SpeciesSearchResult[] {
     const trimmedQuery = query.trim()
@@ -88,7 +105,7 @@ export function createSpeciesSearchIndex(speciesList: Species[]): SpeciesSearchI
     const words = trimmedQuery.length > MAX_QUERY_LENGTH ? [] : splitWords(trimmedQuery)
     if (words.length === 0) return []
 
-    index ??= buildNameIndex(sortedSpecies)
+    indexSpecies(Infinity)
     const matches = findQueryMatches(index, words)
     const phrase = words.join(' ')
 
@@ -105,5 +122,5 @@ export function createSpeciesSearchIndex(speciesList: Species[]): SpeciesSearchI
     return resultsByRank.flat()
   }
 
-  return { searchSpecies }
+  return { searchSpecies, indexNextBatch }
 }

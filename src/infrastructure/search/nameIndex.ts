@@ -18,40 +18,39 @@ export type NameIndex = SearchableMap<Posting[]>
 
 type NameMatch = { rank: number; otherName: string | null; isCommonNameMatch: boolean }
 
-/** Keyed by the species' index in the array given to `buildNameIndex`. */
+/** Keyed by the `speciesIndex` given to `addSpeciesNames`. */
 export type NameMatches = Map<number, NameMatch>
+
+/** Uses MiniSearch's radix tree directly: names need fixed ranks, not BM25 scores. */
+export function createNameIndex(): NameIndex {
+  return new SearchableMap()
+}
 
 /**
  * Indexes every run of consecutive words without separators ("red", "reddrum", "drum"), so that spaces and hyphens
- * in a query never matter. It uses MiniSearch's radix tree directly: names need fixed ranks, not BM25 scores.
+ * in a query never matter.
  */
-export function buildNameIndex(speciesList: Species[]): NameIndex {
-  const postingsByTerm = new Map<string, Posting[]>()
-
-  function addName(speciesIndex: number, name: string, nameRank: number): void {
+export function addSpeciesNames(index: NameIndex, species: Species, speciesIndex: number): void {
+  function addName(name: string, nameRank: number): void {
     const words = splitNameWords(name)
     for (let start = 0; start < words.length; start++) {
       let term = ''
       for (let end = start; end < words.length; end++) {
         term += words[end]
-        const postings = postingsByTerm.get(term) ?? []
-        postings.push({ speciesIndex, name, nameRank, isWholeName: end - start + 1 === words.length })
-        postingsByTerm.set(term, postings)
+        index
+          .fetch(term, () => [])
+          .push({ speciesIndex, name, nameRank, isWholeName: end - start + 1 === words.length })
       }
     }
   }
 
-  speciesList.forEach((species, speciesIndex) => {
-    addName(speciesIndex, species.commonName, NAME_RANKS.common)
-    // "Great Hammerhead" does not contain the word that anglers add to it.
-    if (species.category === 'shark' && !/shark/i.test(species.commonName)) {
-      addName(speciesIndex, `${species.commonName} shark`, NAME_RANKS.common)
-    }
-    species.otherNames.forEach(name => addName(speciesIndex, name, NAME_RANKS.other))
-    addName(speciesIndex, species.scientificName, NAME_RANKS.scientific)
-  })
-
-  return SearchableMap.from(postingsByTerm)
+  addName(species.commonName, NAME_RANKS.common)
+  // "Great Hammerhead" does not contain the word that anglers add to it.
+  if (species.category === 'shark' && !/shark/i.test(species.commonName)) {
+    addName(`${species.commonName} shark`, NAME_RANKS.common)
+  }
+  species.otherNames.forEach(name => addName(name, NAME_RANKS.other))
+  addName(species.scientificName, NAME_RANKS.scientific)
 }
 
 function addMatches(matches: NameMatches, postings: Posting[] | undefined, isPrefix: boolean): void {

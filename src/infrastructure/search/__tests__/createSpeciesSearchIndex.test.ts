@@ -115,3 +115,23 @@ describe('searchSpecies', () => {
     expect(misses).toEqual([])
   })
 })
+
+describe('indexNextBatch', () => {
+  it('leaves the results unchanged when a search follows the first batch', () => {
+    const index = createSpeciesSearchIndex(speciesList)
+    index.indexNextBatch()
+
+    expect(index.searchSpecies('s')).toEqual(searchSpecies('s'))
+  })
+
+  it('reports that nothing remains after a search', () => {
+    const index = createSpeciesSearchIndex(speciesList)
+    index.searchSpecies('s')
+
+    expect(index.indexNextBatch()).toBe(false)
+  })
+
+  it('reports that more remains after the first batch', () => {
+    expect(createSpeciesSearchIndex(speciesList).indexNextBatch()).toBe(true)
+  })
+})
