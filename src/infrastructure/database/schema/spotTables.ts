@@ -10,3 +10,6 @@ export const SPOT_TABLES: string[] = [
     updated_at TEXT NOT NULL
   )`
 ]
+
+// Without it, each page of spots sorts the whole table.
+export const SPOT_NAME_INDEX = 'CREATE INDEX spots_by_name ON spots (name COLLATE NOCASE, created_at, id)'
