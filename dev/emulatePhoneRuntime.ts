@@ -12,6 +12,8 @@ export function emulatePhoneRuntime(): void {
   addEventListener('dragstart', event => event.preventDefault())
   // A browser scrolls a hidden overflow to reveal an element, which displaces a sheet that has not risen yet.
   addStyleRule(`div[style*='overflow: hidden'] { overflow: clip !important }`)
+  // A phone keeps the layout of a covered screen. A browser collapses it, and its list loses its scroll position.
+  addStyleRule(`div[aria-hidden][style*='display: none'] { display: flex !important; visibility: hidden }`)
   emulateBackButton()
   emulateTextScale(Number(previewControls.getState().textScale))
   emulateInsets(INSETS[previewControls.getState().insets])
