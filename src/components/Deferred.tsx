@@ -1,9 +1,18 @@
-import { useDeferredValue, type ReactNode } from 'react'
+import { startTransition, useEffect, useState, type ReactNode } from 'react'
 
-/**
- * Mounts `children` in a second render, which React splits across frames. A navigation renders in one uninterrupted
- * run, so this is for content that may follow a frame later.
- */
+// Any urgent update, such as download progress, restarts a transition. On a slow phone it might never finish.
+export const DEFERRAL_TIMEOUT_MS = 300
+
+/** Mounts `children` in a later render, which React splits across frames, or in one run after the timeout. */
 export function Deferred({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(true, false) ? children : null
+  const [isMounted, setIsMounted] = useState(false)
+
+  useEffect(() => {
+    startTransition(() => setIsMounted(true))
+    const timer = setTimeout(() => setIsMounted(true), DEFERRAL_TIMEOUT_MS)
+
+    return () => clearTimeout(timer)
+  }, [])
+
+  return isMounted ? children : null
 }

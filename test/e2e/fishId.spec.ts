@@ -1,4 +1,4 @@
-import { expect, openApp, pinchOpen, test } from './fixtures'
+import { expect, openApp, pinchOpen, pressButton, test } from './fixtures'
 
 const getRows = page => page.getByRole('button').filter({ has: page.locator('img') })
 
@@ -8,7 +8,7 @@ test('acceptance 1: a fresh install in airplane mode lists over 100 species', as
   await page.getByText('African Pompano').hover()
   const rowTexts = new Set()
 
-  // The list recycles its rows, so they are counted while it scrolls.
+  // The list mounts only the rows near the screen, so they are counted while it scrolls.
   await expect
     .poll(
       async () => {
@@ -76,4 +76,35 @@ test('fast typing that shrinks the list leaves the right row', async ({ page }) 
   await page.getByRole('searchbox').pressSequentially('speckled trout')
 
   await expect(getRows(page)).toHaveText([/^Spotted Seatrout/])
+})
+
+test.describe('a scrolled list', () => {
+  async function scrollToCobia(page) {
+    await openApp(page, '/fish')
+    await page.getByText('African Pompano').hover()
+    const row = page.getByRole('button', { name: /^Cobia/ })
+    await expect(async () => {
+      await page.mouse.wheel(0, 300)
+      await expect(row).toBeInViewport({ timeout: 200 })
+    }).toPass({ intervals: [50] })
+
+    return row
+  }
+
+  test('keeps its position after a fish is opened and closed', async ({ page }) => {
+    const row = await scrollToCobia(page)
+
+    await row.click()
+    await pressButton(page, 'Back')
+
+    await expect(row).toBeInViewport()
+  })
+
+  test('returns to its top when the category changes', async ({ page }) => {
+    await scrollToCobia(page)
+
+    await page.getByRole('radio', { name: 'Inshore' }).click()
+
+    await expect(page.getByText('Alligator Gar')).toBeInViewport()
+  })
 })

@@ -15,6 +15,7 @@ import { useColors, useIsDarkScheme } from '@/hooks/useTheme'
 
 import { DatabaseGate } from './DatabaseGate'
 import { RenderErrorScreen } from './RenderErrorScreen'
+import { renderScreenLayout } from './renderScreenLayout'
 
 const FONT_ASSETS = {
   Barlow_400Regular,
@@ -38,7 +39,9 @@ const OPTIONS_BY_ROUTE: Record<string, NativeStackNavigationOptions> = {
   measurement: SHEET_OPTIONS,
   locations: SHEET_OPTIONS,
   'estimates/index': ABOVE_SHEET_OPTIONS,
-  'estimates/[id]': ABOVE_SHEET_OPTIONS
+  'estimates/[id]': ABOVE_SHEET_OPTIONS,
+  // From iOS 26 a swipe anywhere goes back, which would take every rightward drag from the map.
+  'map/[type]': { fullScreenGestureEnabled: false }
 }
 
 export function RootLayout(): ReactElement | null {
@@ -61,6 +64,7 @@ export function RootLayout(): ReactElement | null {
         <DatabaseGate>
           <Stack
             unstable_screenErrorBoundary={RenderErrorScreen}
+            screenLayout={renderScreenLayout}
             screenOptions={({ route }) => ({ headerShown: false, ...OPTIONS_BY_ROUTE[route.name] })}
           />
         </DatabaseGate>

@@ -11,13 +11,7 @@ export function FishThumbnail({ speciesId }: { speciesId: string }): ReactElemen
   return (
     <View aria-hidden style={styles.frame}>
       <Backdrop />
-      <Image
-        source={getDrawing(speciesId).thumbnail}
-        recyclingKey={speciesId}
-        contentFit="contain"
-        accessibilityLabel=""
-        style={styles.image}
-      />
+      <Image source={getDrawing(speciesId).thumbnail} contentFit="contain" accessibilityLabel="" style={styles.image} />
     </View>
   )
 }

@@ -21,25 +21,27 @@ const UNIT_OPTIONS = [
 
 export function FishyScaleSheet(): ReactElement {
   const { speciesId } = useLocalSearchParams<{ speciesId?: string }>()
-  const { units, updateSettings } = useSettings()
   const initialSpecies = findWeighedSpecies(useSpecies(), speciesId) ?? GENERIC_SPECIES
   const normalTextHeight = useIsCompactLayout() ? SHEET_HEIGHTS.compact : SHEET_HEIGHTS.full
   const preferredHeight = useIsLargeText() ? SHEET_HEIGHTS.largeText : normalTextHeight
 
   return (
-    <Sheet
-      title="FishyScale"
-      preferredHeight={preferredHeight}
-      accessory={
-        <SegmentedControl
-          label="Units"
-          options={UNIT_OPTIONS}
-          value={units}
-          onChange={newUnits => updateSettings({ units: newUnits })}
-        />
-      }
-    >
+    <Sheet title="FishyScale" preferredHeight={preferredHeight} accessory={<UnitsControl />}>
       <Calculator initialSpecies={initialSpecies} />
     </Sheet>
+  )
+}
+
+/** Reads the settings itself, so that a change of units does not render `Sheet` again. */
+function UnitsControl(): ReactElement {
+  const { units, updateSettings } = useSettings()
+
+  return (
+    <SegmentedControl
+      label="Units"
+      options={UNIT_OPTIONS}
+      value={units}
+      onChange={newUnits => updateSettings({ units: newUnits })}
+    />
   )
 }

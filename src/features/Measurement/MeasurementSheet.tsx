@@ -3,10 +3,11 @@ import { useRef, useState, type ReactElement } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { ChipGroup } from '@/components/ChipGroup'
+import { Deferred } from '@/components/Deferred'
 import { Sheet } from '@/components/Sheet'
 import { Text } from '@/components/Text'
 import { SPACING } from '@/constants/theme'
-import { matchesLengthType, selectGuides } from '@/domain/measurement/measureGuide'
+import { matchesLengthType, selectGuides, type MeasureGuide } from '@/domain/measurement/measureGuide'
 import { REFERENCE_NOTICE } from '@/features/Regulations/documentText'
 
 import { GuideSection } from './components/GuideSection'
@@ -35,6 +36,15 @@ function GuideList(): ReactElement {
     scrollRef.current?.scrollTo({ y: 0, animated: false })
   }
 
+  // Filtered guides stay mounted, so that a change of filter mounts nothing.
+  function renderGuide(guide: MeasureGuide): ReactElement {
+    return (
+      <View key={guide.id} style={![ALL_GUIDES.value, guide.id].includes(guideId) && styles.hidden}>
+        <GuideSection guide={guide} isUsedByScale={matchesLengthType(guide, query)} />
+      </View>
+    )
+  }
+
   return (
     <>
       <ChipGroup label="Kind of measurement" options={options} value={guideId} onChange={selectGuide} />
@@ -42,12 +52,8 @@ function GuideList(): ReactElement {
         <Text variant="secondary" color="textSecondary">
           {REFERENCE_NOTICE}
         </Text>
-        {/* Filtered guides stay mounted, so that a change of filter mounts nothing. */}
-        {guides.map(guide => (
-          <View key={guide.id} style={![ALL_GUIDES.value, guide.id].includes(guideId) && styles.hidden}>
-            <GuideSection guide={guide} isUsedByScale={matchesLengthType(guide, query)} />
-          </View>
-        ))}
+        {guides.slice(0, 1).map(renderGuide)}
+        <Deferred>{guides.slice(1).map(renderGuide)}</Deferred>
       </ScrollView>
     </>
   )

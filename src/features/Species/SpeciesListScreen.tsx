@@ -1,8 +1,7 @@
-import { useState, type ReactElement } from 'react'
+import { useDeferredValue, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { ChipGroup } from '@/components/ChipGroup'
-import { Deferred } from '@/components/Deferred'
 import { Screen } from '@/components/Screen'
 import { TabHeader } from '@/components/ScreenHeader'
 import { SearchField } from '@/components/SearchField'
@@ -20,6 +19,8 @@ const CATEGORY_OPTIONS = [
 export function SpeciesListScreen(): ReactElement {
   const [query, setQuery] = useState('')
   const [category, setCategory] = useState<SpeciesCategory | 'all'>('all')
+  const deferredQuery = useDeferredValue(query)
+  const deferredCategory = useDeferredValue(category)
 
   return (
     <Screen>
@@ -28,14 +29,12 @@ export function SpeciesListScreen(): ReactElement {
         <SearchField label="Search fish" placeholder="Redfish, ling, Lutjanus…" value={query} onChangeText={setQuery} />
       </View>
       <ChipGroup label="Category" options={CATEGORY_OPTIONS} value={category} onChange={setCategory} />
-      <Deferred>
-        <SpeciesResults
-          query={query}
-          category={category}
-          onClearQuery={() => setQuery('')}
-          onClearCategory={() => setCategory('all')}
-        />
-      </Deferred>
+      <SpeciesResults
+        query={deferredQuery}
+        category={deferredCategory}
+        onClearQuery={() => setQuery('')}
+        onClearCategory={() => setCategory('all')}
+      />
     </Screen>
   )
 }

@@ -9,7 +9,7 @@ import { Button } from '@/components/Button'
 import { LoadingView } from '@/components/LoadingView'
 import { MessageView } from '@/components/MessageView'
 import { Notice } from '@/components/Notice'
-import { RecyclingList } from '@/components/RecyclingList'
+import { WindowedList } from '@/components/WindowedList'
 import { Screen } from '@/components/Screen'
 import { StackHeader } from '@/components/ScreenHeader'
 import { SPACING } from '@/constants/theme'
@@ -58,7 +58,7 @@ function EstimateList(): ReactElement {
 
   return (
     <>
-      <RecyclingList
+      <WindowedList
         data={estimates}
         keyExtractor={estimate => estimate.id}
         renderItem={({ item }) => <EstimateCard estimate={item} onEdit={openEditor} onDelete={setEstimateToDelete} />}

@@ -1,45 +1,26 @@
 import { StatusBar } from 'expo-status-bar'
-import SearchX from 'lucide-react-native/icons/search-x'
 import X from 'lucide-react-native/icons/x'
-import { useState, type ReactElement } from 'react'
+import { useDeferredValue, useState, type ReactElement } from 'react'
 import { Modal, StyleSheet, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { Button } from '@/components/Button'
+import { Deferred } from '@/components/Deferred'
 import { IconButton } from '@/components/IconButton'
-import { MessageView } from '@/components/MessageView'
-import { RecyclingList } from '@/components/RecyclingList'
 import { Screen } from '@/components/Screen'
 import { TabHeader } from '@/components/ScreenHeader'
 import { SearchField } from '@/components/SearchField'
 import { SPACING } from '@/constants/theme'
-import { useSpeciesSearch } from '@/contexts/speciesSearch'
-import { GENERIC_SPECIES, type WeighedSpecies } from '@/domain/weight/weighedSpecies'
+import type { WeighedSpecies } from '@/domain/weight/weighedSpecies'
 
-import { SpeciesOptionRow, type SpeciesOption } from './SpeciesOptionRow'
+import { SpeciesOptions } from './SpeciesOptions'
 
 const TITLE = 'Choose a fish'
 
-const GENERIC_OPTION: SpeciesOption = { species: GENERIC_SPECIES, caption: 'Any fish of average build' }
-
 type SpeciesPickerProps = { selectedId: string; onSelect: (species: WeighedSpecies) => void; onClose: () => void }
-
-function useSpeciesOptions(query: string): SpeciesOption[] {
-  const options = useSpeciesSearch(query).map(({ species, matchedName }) => ({
-    species,
-    caption: matchedName === null ? species.scientificName : `Also called “${matchedName}”`,
-    isCaptionScientific: matchedName === null
-  }))
-  const matchesGeneric = GENERIC_SPECIES.commonName.toLowerCase().startsWith(query.trim().toLowerCase())
-
-  return matchesGeneric ? [GENERIC_OPTION, ...options] : options
-}
 
 /** A native modal, so that Android's back button closes it and not the screen beneath. It is open while mounted. */
 export function SpeciesPicker({ selectedId, onSelect, onClose }: SpeciesPickerProps): ReactElement {
-  const insets = useSafeAreaInsets()
   const [query, setQuery] = useState('')
-  const options = useSpeciesOptions(query)
+  const deferredQuery = useDeferredValue(query)
 
   return (
     <Modal
@@ -55,25 +36,9 @@ export function SpeciesPicker({ selectedId, onSelect, onClose }: SpeciesPickerPr
         <View style={styles.search}>
           <SearchField label="Search species" placeholder="Name or nickname" value={query} onChangeText={setQuery} />
         </View>
-        {options.length === 0 ? (
-          <MessageView
-            icon={SearchX}
-            title="No fish by that name"
-            message="Try another name, or weigh it as a generic fish."
-          >
-            <Button label="Use Generic" onPress={() => onSelect(GENERIC_SPECIES)} />
-          </MessageView>
-        ) : (
-          <RecyclingList
-            scrollResetKey={query}
-            data={options}
-            keyExtractor={option => option.species.id}
-            renderItem={({ item }) => (
-              <SpeciesOptionRow option={item} isSelected={item.species.id === selectedId} onSelect={onSelect} />
-            )}
-            contentContainerStyle={{ paddingBottom: insets.bottom }}
-          />
-        )}
+        <Deferred>
+          <SpeciesOptions query={deferredQuery} selectedId={selectedId} onSelect={onSelect} />
+        </Deferred>
       </Screen>
     </Modal>
   )

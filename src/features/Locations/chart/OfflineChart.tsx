@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus'
 import Plus from 'lucide-react-native/icons/plus'
-import { useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react'
+import { startTransition, useEffect, useEffectEvent, useMemo, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { IconButton } from '@/components/IconButton'
@@ -152,7 +152,7 @@ export function OfflineChart({
         maxScale={MAX_SCALE}
         doubleTapMode="step"
         contentStyle={styles.origin}
-        onViewportChange={setSize}
+        onViewportChange={newSize => startTransition(() => setSize(newSize))}
         onTap={tapChart}
         onLongPress={onLongPress && (point => onLongPress(unprojectPoint(convertToChartPoint(point))))}
       >

@@ -1,5 +1,6 @@
 import { useDeferredValue, type ComponentType, type ReactElement } from 'react'
 
+import { Deferred } from '@/components/Deferred'
 import type { PlaceMapProps } from '@/domain/places/placeMap'
 
 import { useStablePins } from './useStablePins'
@@ -11,5 +12,9 @@ export function DeferredMap(props: DeferredMapProps): ReactElement {
   const { component: PlaceMap, pins, ...mapProps } = useDeferredValue(props)
   const stablePins = useStablePins(pins)
 
-  return <PlaceMap {...mapProps} pins={stablePins} />
+  return (
+    <Deferred>
+      <PlaceMap {...mapProps} pins={stablePins} />
+    </Deferred>
+  )
 }

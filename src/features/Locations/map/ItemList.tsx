@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react'
+import { useDeferredValue, type ReactElement } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 
-import { RecyclingList } from '@/components/RecyclingList'
+import { Deferred } from '@/components/Deferred'
+import { WindowedList } from '@/components/WindowedList'
 import type { Coordinates } from '@/domain/places/geodesy'
 import { createStylesHook } from '@/hooks/useTheme'
 
@@ -19,33 +20,31 @@ type ItemListProps = {
   onSelect: (itemId: string) => void
 }
 
-export function ItemList({
-  items,
-  position,
-  scrollResetKey,
-  selectedId,
-  bottomInset,
-  onSelect
-}: ItemListProps): ReactElement {
+/** Renders the rows in time slices after the controls, so that typing does not wait for them. */
+export function ItemList(props: ItemListProps): ReactElement {
+  const { items, position, scrollResetKey, selectedId, bottomInset, onSelect } = useDeferredValue(props)
+
   function selectItem(itemId: string): void {
     Keyboard.dismiss()
     onSelect(itemId)
   }
 
   return (
-    <RecyclingList
-      scrollResetKey={scrollResetKey}
-      testID="place-list"
-      data={items}
-      keyExtractor={item => item.id}
-      contentContainerStyle={{ paddingBottom: bottomInset }}
-      ListHeaderComponent={Separator}
-      ListFooterComponent={Separator}
-      ItemSeparatorComponent={Separator}
-      renderItem={({ item }) => (
-        <ItemRow item={item} position={position} isSelected={item.id === selectedId} onPress={selectItem} />
-      )}
-    />
+    <Deferred>
+      <WindowedList
+        scrollResetKey={scrollResetKey}
+        testID="place-list"
+        data={items}
+        keyExtractor={item => item.id}
+        contentContainerStyle={{ paddingBottom: bottomInset }}
+        ListHeaderComponent={Separator}
+        ListFooterComponent={Separator}
+        ItemSeparatorComponent={Separator}
+        renderItem={({ item }) => (
+          <ItemRow item={item} position={position} isSelected={item.id === selectedId} onPress={selectItem} />
+        )}
+      />
+    </Deferred>
   )
 }
 

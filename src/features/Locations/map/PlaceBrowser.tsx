@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router'
 import List from 'lucide-react-native/icons/list'
 import MapIcon from 'lucide-react-native/icons/map'
 import { useState, type ReactElement, type ReactNode } from 'react'
@@ -140,8 +139,6 @@ export function PlaceBrowser({
 
   return (
     <Screen>
-      {/* From iOS 26 a swipe anywhere goes back, which would take every rightward drag from the map. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <StackHeader
         title={title}
         subtitle={describeItems()}

@@ -27,7 +27,10 @@ type NearbyItems = {
 // The camera stays where the user left it, unless a fix lands this far from the one before.
 const RECENTER_DISTANCE_MI = 5
 
-/** `highlightedItem` becomes the selection whenever it changes. */
+/**
+ * `highlightedItem` becomes the selection whenever it changes. Never pass a deferred value: this hook sets state during
+ * render, and React can lose such an update in a deferred render.
+ */
 export function useNearbyItems(
   items: MapItem[],
   position: Coordinates | null,

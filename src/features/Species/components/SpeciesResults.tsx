@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 
 import { Button } from '@/components/Button'
 import { MessageView } from '@/components/MessageView'
-import { RecyclingList } from '@/components/RecyclingList'
+import { WindowedList } from '@/components/WindowedList'
 import { Text } from '@/components/Text'
 import { SPACING } from '@/constants/theme'
 import { useSpeciesSearch } from '@/contexts/speciesSearch'
@@ -70,12 +70,11 @@ export function SpeciesResults({ query, category, onClearQuery, onClearCategory 
   }
 
   return (
-    <RecyclingList
+    <WindowedList
       scrollResetKey={`${category} ${query}`}
       data={query.trim() === '' ? insertInitials(results) : results}
       renderItem={renderItem}
       keyExtractor={item => (typeof item === 'string' ? item : item.species.id)}
-      getItemType={item => typeof item}
     />
   )
 }
