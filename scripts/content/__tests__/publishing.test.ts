@@ -145,6 +145,7 @@ test.each([
 
 test.each([
   ['a bad table value', RECORDS_PATH, text => text.replace(',78,', ',heavy,'), 'records.csv, row 2, column weight_lb'],
+  ['a character without a glyph', RECORDS_PATH, text => text.replace('is weak', 'is ☂'), 'has no "☂"'],
   ['a bad edition date', 'content/catalog.yaml', text => text.replace('09-07', '13-07'), 'catalog.yaml, line 6'],
   ['a repeated id', 'content/catalog.yaml', text => text + text.replace('documents:\n', ''), '"tx-records" is already']
 ])('%s fails the build with one message', (_, relativePath, edit, message) => {

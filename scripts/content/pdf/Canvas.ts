@@ -7,6 +7,7 @@ import { toBytes } from 'pdfkit/output'
 import PDFDocument from 'pdfkit/standalone'
 
 import { ContentError } from '../ContentError'
+import { findMissingCharacter } from './findMissingCharacter'
 import { COLORS, FONT_MODULES, PAGE, type TextStyle } from './style'
 
 // Extra leading, as a fraction of the font size.
@@ -44,6 +45,13 @@ export class Canvas {
   }
 
   drawText(text: string, style: TextStyle, { x, y, width }: Omit<Box, 'height'>): void {
+    const character = findMissingCharacter(text, style.font)
+    if (character) {
+      throw new ContentError(
+        `${this.options.title}: the typeface has no ${JSON.stringify(character)}. Rewrite "${text}"`
+      )
+    }
+
     this.applyStyle(style)
       .fillColor(style.color ?? COLORS.text)
       .text(text, x, y, { width, align: style.align, lineGap: style.size * LINE_GAP_RATIO })
