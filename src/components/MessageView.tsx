@@ -50,7 +50,14 @@ export function MessageView({ icon: Icon, title, message, children }: MessageVie
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: 'center', flexGrow: 1, gap: SPACING.sm, justifyContent: 'center', padding: SPACING.xl },
+  content: {
+    alignItems: 'center',
+    flexGrow: 1,
+    gap: SPACING.sm,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.md
+  },
   emblem: { alignItems: 'center', height: EMBLEM_SIZE, marginBottom: SPACING.md, width: EMBLEM_SIZE },
   icon: { marginTop: 28 },
   text: { maxWidth: 320, textAlign: 'center' },

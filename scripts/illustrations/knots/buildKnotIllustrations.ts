@@ -10,7 +10,8 @@ import { listStrands, renderStep } from './renderStep'
 import { KNOT_CANVAS, sampleStrand } from './strand'
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'assets/illustrations/knots')
-const THUMBNAIL_SIZE = { width: 360, height: 288 }
+// At a large text size, a thumbnail is as wide as the screen.
+const THUMBNAIL_SIZE = { width: 900, height: 720 }
 // Clears a line's radius and an arrowhead, which reach past the center line.
 const VERTICAL_MARGIN = 52
 

@@ -68,9 +68,7 @@ export function SaveEstimateButton({ weighingStore }: { weighingStore: WeighingS
 
   return (
     <View style={styles.actions}>
-      {status === 'failed' && (
-        <Notice tone="error" icon={CircleAlert} message="Not saved. Free some space and try again." />
-      )}
+      {status === 'failed' && <Notice tone="error" icon={CircleAlert} message="Not saved. Free space and retry." />}
       <Button label="Save estimate" isDisabled={!isValid} onPress={saveWeighing} />
     </View>
   )

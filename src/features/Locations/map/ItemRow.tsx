@@ -45,7 +45,7 @@ export function ItemRow({ item, position, eyebrow, isSelected, onPress }: ItemRo
             {eyebrow}
           </Text>
         )}
-        <Text variant="heading" maxScale={1.6} numberOfLines={eyebrow ? 1 : 3}>
+        <Text variant="heading" maxScale={1.6} numberOfLines={eyebrow ? 2 : 3}>
           {item.name}
         </Text>
         {eyebrow === undefined && (
