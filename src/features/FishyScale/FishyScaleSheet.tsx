@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
+import { useWindowDimensions } from 'react-native'
 
 import { SegmentedControl } from '@/components/SegmentedControl'
 import { Sheet } from '@/components/Sheet'
@@ -14,6 +15,9 @@ import { useIsCompactLayout } from './layoutHooks'
 
 const SHEET_HEIGHTS = { full: 744, compact: 540, largeText: 660 }
 
+// On a tall phone the full layout grows up to this margin, and the fish grows with it.
+const TOP_MARGIN = 100
+
 const UNIT_OPTIONS = [
   { value: 'imperial', label: LENGTH_UNITS.imperial, accessibilityLabel: 'Inches' },
   { value: 'metric', label: LENGTH_UNITS.metric, accessibilityLabel: 'Centimeters' }
@@ -22,7 +26,8 @@ const UNIT_OPTIONS = [
 export function FishyScaleSheet(): ReactElement {
   const { speciesId } = useLocalSearchParams<{ speciesId?: string }>()
   const initialSpecies = findWeighedSpecies(useSpecies(), speciesId) ?? GENERIC_SPECIES
-  const normalTextHeight = useIsCompactLayout() ? SHEET_HEIGHTS.compact : SHEET_HEIGHTS.full
+  const fullHeight = Math.max(SHEET_HEIGHTS.full, useWindowDimensions().height - TOP_MARGIN)
+  const normalTextHeight = useIsCompactLayout() ? SHEET_HEIGHTS.compact : fullHeight
   const preferredHeight = useIsLargeText() ? SHEET_HEIGHTS.largeText : normalTextHeight
 
   return (
